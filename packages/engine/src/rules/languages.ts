@@ -1,0 +1,62 @@
+export const LANGUAGE_CODES = [
+  'en',
+  'es',
+  'fr',
+  'de',
+  'it',
+  'pt',
+  'ro',
+  'nl',
+  'no',
+  'sv',
+  'da',
+] as const;
+
+/** `no` covers both Bokmål and Nynorsk. */
+export type LanguageCode = (typeof LANGUAGE_CODES)[number];
+
+export interface Language {
+  /** Uppercase letters in the language's alphabetical order. */
+  letters: readonly string[];
+  /** The members of `letters` outside A to Z. Folding preserves their diacritics. */
+  extraLetters: readonly string[];
+  /** Letter pairs that are one tile in a board game. */
+  digraphs: readonly string[];
+  /** Maps a lowercase character to its folded form, where removing diacritics does not give it. */
+  substitutions: Readonly<Record<string, string>>;
+}
+
+const BASIC_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+const BASIC_SUBSTITUTIONS = { ß: 'SS', œ: 'OE', æ: 'AE', ø: 'O', ĳ: 'IJ' };
+
+function createLanguage(
+  alphabet: string,
+  { digraphs = [], substitutions }: Partial<Pick<Language, 'digraphs' | 'substitutions'>> = {},
+): Language {
+  const letters = [...alphabet];
+  return {
+    letters,
+    extraLetters: letters.filter((letter) => !BASIC_LETTERS.includes(letter)),
+    digraphs,
+    substitutions: { ...BASIC_SUBSTITUTIONS, ...substitutions },
+  };
+}
+
+const BASIC_LANGUAGE = createLanguage(BASIC_LETTERS);
+const DANO_NORWEGIAN = createLanguage(`${BASIC_LETTERS}ÆØÅ`, {
+  substitutions: { ä: 'Æ', ö: 'Ø', ü: 'Y' },
+});
+
+export const LANGUAGES: Record<LanguageCode, Language> = {
+  en: BASIC_LANGUAGE,
+  es: createLanguage('ABCDEFGHIJKLMNÑOPQRSTUVWXYZ', { digraphs: ['CH', 'LL', 'RR'] }),
+  fr: BASIC_LANGUAGE,
+  de: createLanguage('AÄBCDEFGHIJKLMNOÖPQRSTUÜVWXYZ'),
+  it: BASIC_LANGUAGE,
+  pt: createLanguage('ABCÇDEFGHIJKLMNOPQRSTUVWXYZ'),
+  ro: BASIC_LANGUAGE,
+  nl: BASIC_LANGUAGE,
+  no: DANO_NORWEGIAN,
+  sv: createLanguage(`${BASIC_LETTERS}ÅÄÖ`, { substitutions: { æ: 'Ä', ø: 'Ö', ü: 'Y' } }),
+  da: DANO_NORWEGIAN,
+};
