@@ -20,23 +20,28 @@ export interface Language {
   letters: readonly string[];
   /** The members of `letters` outside A to Z. Folding preserves their diacritics. */
   extraLetters: readonly string[];
+  /** The members of `letters` that are vowels. Y is one only in the Scandinavian languages. */
+  vowels: string;
   /** Letter pairs that are one tile in a board game. */
   digraphs: readonly string[];
   /** Maps a lowercase character to its folded form, where removing diacritics does not give it. */
   substitutions: Readonly<Record<string, string>>;
 }
 
+type LanguageOptions = Partial<Pick<Language, 'vowels' | 'digraphs' | 'substitutions'>>;
+
 const BASIC_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const BASIC_SUBSTITUTIONS = { ß: 'SS', œ: 'OE', æ: 'AE', ø: 'O', ĳ: 'IJ' };
 
 function createLanguage(
   alphabet: string,
-  { digraphs = [], substitutions }: Partial<Pick<Language, 'digraphs' | 'substitutions'>> = {},
+  { vowels = 'AEIOU', digraphs = [], substitutions }: LanguageOptions = {},
 ): Language {
   const letters = [...alphabet];
   return {
     letters,
     extraLetters: letters.filter((letter) => !BASIC_LETTERS.includes(letter)),
+    vowels,
     digraphs,
     substitutions: { ...BASIC_SUBSTITUTIONS, ...substitutions },
   };
@@ -44,6 +49,7 @@ function createLanguage(
 
 const BASIC_LANGUAGE = createLanguage(BASIC_LETTERS);
 const DANO_NORWEGIAN = createLanguage(`${BASIC_LETTERS}ÆØÅ`, {
+  vowels: 'AEIOUYÆØÅ',
   substitutions: { ä: 'Æ', ö: 'Ø', ü: 'Y' },
 });
 
@@ -51,12 +57,15 @@ export const LANGUAGES: Record<LanguageCode, Language> = {
   en: BASIC_LANGUAGE,
   es: createLanguage('ABCDEFGHIJKLMNÑOPQRSTUVWXYZ', { digraphs: ['CH', 'LL', 'RR'] }),
   fr: BASIC_LANGUAGE,
-  de: createLanguage('AÄBCDEFGHIJKLMNOÖPQRSTUÜVWXYZ'),
+  de: createLanguage('AÄBCDEFGHIJKLMNOÖPQRSTUÜVWXYZ', { vowels: 'AÄEIOÖUÜ' }),
   it: BASIC_LANGUAGE,
   pt: createLanguage('ABCÇDEFGHIJKLMNOPQRSTUVWXYZ'),
   ro: BASIC_LANGUAGE,
   nl: BASIC_LANGUAGE,
   no: DANO_NORWEGIAN,
-  sv: createLanguage(`${BASIC_LETTERS}ÅÄÖ`, { substitutions: { æ: 'Ä', ø: 'Ö', ü: 'Y' } }),
+  sv: createLanguage(`${BASIC_LETTERS}ÅÄÖ`, {
+    vowels: 'AEIOUYÅÄÖ',
+    substitutions: { æ: 'Ä', ø: 'Ö', ü: 'Y' },
+  }),
   da: DANO_NORWEGIAN,
 };

@@ -1,6 +1,6 @@
 import type { LanguageCode } from './languages';
 import { LAYOUTS, RULE_SET_IDS, type Layout, type RuleSetId } from './layouts';
-import type { Tile } from './tiles';
+import { splitIntoTiles, type Tile } from './tiles';
 import { TILE_SETS } from './tileSets';
 
 /** The tile count of a full rack in a board game. */
@@ -48,4 +48,9 @@ export function getRuleSet(preferredId: RuleSetId, language: LanguageCode): Rule
     tileValues,
     tileCounts,
   };
+}
+
+/** Returns the sum of the tile values of the folded `word`. A digraph scores as one tile. */
+export function scoreWord(word: string, { language, tileValues }: RuleSet): number {
+  return splitIntoTiles(word, language).reduce((sum, tile) => sum + (tileValues[tile] ?? 0), 0);
 }
