@@ -1,6 +1,12 @@
 export { compareWords } from './collation';
 export { foldText } from './folding';
-export { LANGUAGE_CODES, LANGUAGES, type LanguageCode } from './languages';
+export {
+  getConsonants,
+  getVowels,
+  LANGUAGE_CODES,
+  LANGUAGES,
+  type LanguageCode,
+} from './languages';
 export { BOARD_SIZE, LAYOUTS, RULE_SET_IDS, type Layout, type RuleSetId } from './layouts';
 export { countBlanks, formatRack, parseRack, type RackFormat, type RackNotice } from './rackInput';
 export { getRuleSet, getRuleSetIds, RACK_SIZE, scoreWord, type RuleSet } from './ruleSets';

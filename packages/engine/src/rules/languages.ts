@@ -20,7 +20,7 @@ export interface Language {
   letters: readonly string[];
   /** The members of `letters` outside A to Z. Folding preserves their diacritics. */
   extraLetters: readonly string[];
-  /** The members of `letters` that are vowels. Y is one only in the Scandinavian languages. */
+  /** The members of `letters` that are vowels. Y is one in French and the Nordic languages. */
   vowels: string;
   /** Letter pairs that are one tile in a board game. */
   digraphs: readonly string[];
@@ -56,7 +56,7 @@ const DANO_NORWEGIAN = createLanguage(`${BASIC_LETTERS}ÆØÅ`, {
 export const LANGUAGES: Record<LanguageCode, Language> = {
   en: BASIC_LANGUAGE,
   es: createLanguage('ABCDEFGHIJKLMNÑOPQRSTUVWXYZ', { digraphs: ['CH', 'LL', 'RR'] }),
-  fr: BASIC_LANGUAGE,
+  fr: createLanguage(BASIC_LETTERS, { vowels: 'AEIOUY' }),
   de: createLanguage('AÄBCDEFGHIJKLMNOÖPQRSTUÜVWXYZ', { vowels: 'AÄEIOÖUÜ' }),
   it: BASIC_LANGUAGE,
   pt: createLanguage('ABCÇDEFGHIJKLMNOPQRSTUVWXYZ'),
@@ -69,3 +69,12 @@ export const LANGUAGES: Record<LanguageCode, Language> = {
   }),
   da: DANO_NORWEGIAN,
 };
+
+export function getVowels(language: LanguageCode): string {
+  return LANGUAGES[language].vowels;
+}
+
+export function getConsonants(language: LanguageCode): string {
+  const { letters, vowels } = LANGUAGES[language];
+  return letters.filter((letter) => !vowels.includes(letter)).join('');
+}
