@@ -6,4 +6,8 @@ module.exports = {
     // Must be the last plugin.
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Metro implements `import()`, but Jest's CommonJS runtime does not.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

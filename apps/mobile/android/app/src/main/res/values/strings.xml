@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">WordFinder</string>
+    <string name="app_name" translatable="false">Word Finder</string>
 </resources>
