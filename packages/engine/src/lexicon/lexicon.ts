@@ -33,7 +33,7 @@ export interface Lexicon {
   edges: Int32Array;
   /** The encoded `WordInfo` of the word that ends at the node. */
   wordCodes: Uint8Array;
-  /** Bit `n` is set if a word ends exactly `n` letters after the node. */
+  /** Bit `n` is set if a word ends exactly `n` edges after the node. */
   suffixLengths: Uint16Array;
   /** One bit for each letter that occurs after the node. A digraph counts as its letters. */
   suffixLetters: Int32Array;

@@ -13,7 +13,6 @@ export function loadLexicon(file: string): Lexicon {
   const header = readHeader(file);
   const { nodeCount, edgeCount, ...properties } = header;
   const symbols = getSymbols(header.language);
-  const symbolLengths = symbols.map((tile) => tile.length);
   const symbolLetters = symbols.map((tile) => getLetterMask(tile, header.language));
   const childMasks = new Int32Array(nodeCount);
   const firstEdges = new Int32Array(nodeCount + 1);
@@ -30,7 +29,7 @@ export function loadLexicon(file: string): Lexicon {
     const wordCode = file.charCodeAt(nodeOffset);
     const endEdge = edgeIndex + file.charCodeAt(nodeOffset + 1);
     let childMask = wordCode === NO_WORD ? 0 : WORD_END_BIT;
-    let lengths = wordCode === NO_WORD ? 0 : 1;
+    let childLengths = 0;
     let letters = 0;
 
     for (; edgeIndex < endEdge; edgeIndex++, edgeOffset += edgeSize) {
@@ -43,14 +42,14 @@ export function loadLexicon(file: string): Lexicon {
       const child = edge >> SYMBOL_BIT_COUNT;
       edges[edgeIndex] = edge;
       childMask |= 1 << symbol;
-      lengths |= suffixLengths[child] << symbolLengths[symbol];
+      childLengths |= suffixLengths[child];
       letters |= suffixLetters[child] | symbolLetters[symbol];
     }
 
     childMasks[node] = childMask;
     firstEdges[node + 1] = endEdge;
     wordCodes[node] = wordCode;
-    suffixLengths[node] = lengths;
+    suffixLengths[node] = (childLengths << 1) | (wordCode === NO_WORD ? 0 : 1);
     suffixLetters[node] = letters;
   }
 

@@ -16,8 +16,15 @@ export function getSymbols(language: LanguageCode): Tile[] {
 
 /** Returns a mask with the bit of each letter in `text`. Other characters are ignored. */
 export function getLetterMask(text: string, language: LanguageCode): number {
-  return LANGUAGES[language].letters.reduce(
-    (mask, letter, symbol) => (text.includes(letter) ? mask | (1 << symbol) : mask),
-    0,
-  );
+  const { letters } = LANGUAGES[language];
+  let mask = 0;
+  for (let index = 0; index < text.length; index++) {
+    const symbol = letters.indexOf(text[index]);
+    mask |= symbol === -1 ? 0 : 1 << symbol;
+  }
+  return mask;
+}
+
+export function hasOneLetter(letterMask: number): boolean {
+  return letterMask !== 0 && (letterMask & (letterMask - 1)) === 0;
 }

@@ -15,6 +15,7 @@ export const NO_WORD = 0;
 export const TIER_MASK = 0b111;
 export const OFFENSIVE_FLAG = 1 << 3;
 const WORD_FLAG = 1 << 4;
+export const WORD_CODE_COUNT = 2 * WORD_FLAG;
 
 export function encodeWordInfo({ tier, isOffensive }: WordInfo): number {
   if (!Number.isInteger(tier) || tier < 0 || tier > RAREST_TIER) {

@@ -1,0 +1,52 @@
+import {
+  OFFENSIVE_FLAG,
+  RAREST_TIER,
+  TIER_MASK,
+  NO_WORD,
+  WORD_CODE_COUNT,
+} from '../lexicon/wordInfo';
+import type { SearchIndex } from './searchIndex';
+
+/** The highest score, the longest word or the most common word is first. Ties are alphabetical. */
+export type WordOrder = 'score' | 'length' | 'alphabet' | 'commonness';
+
+/** Stays negative when the rank of any prefix is added to it. */
+export const NO_MATCH = -1000;
+
+/** A word's rank is the sum of its `symbolRanks` plus its entry in `wordCodeRanks`. */
+export interface Ranking {
+  symbolRanks: readonly number[];
+  /** `NO_MATCH` for `NO_WORD` and for a hidden word. */
+  wordCodeRanks: readonly number[];
+  /** An upper bound, by node, on the rank of its suffixes. */
+  maxSuffixRanks: Uint8Array;
+}
+
+export function createRanking(
+  index: SearchIndex,
+  order: WordOrder,
+  includesOffensive: boolean,
+): Ranking {
+  const zeroRanks = index.symbolValues.map(() => 0);
+  const wordCodeRanks = Array.from({ length: WORD_CODE_COUNT }, (_, wordCode) => {
+    if (wordCode === NO_WORD || (wordCode & OFFENSIVE_FLAG && !includesOffensive)) {
+      return NO_MATCH;
+    }
+    return order === 'commonness' ? RAREST_TIER - (wordCode & TIER_MASK) : 0;
+  });
+
+  switch (order) {
+    case 'score':
+      return { symbolRanks: index.symbolValues, wordCodeRanks, maxSuffixRanks: index.maxScores };
+    case 'length':
+      return { symbolRanks: index.symbolLengths, wordCodeRanks, maxSuffixRanks: index.maxLengths };
+    case 'commonness':
+      return { symbolRanks: zeroRanks, wordCodeRanks, maxSuffixRanks: index.maxCommonness };
+    case 'alphabet':
+      return {
+        symbolRanks: zeroRanks,
+        wordCodeRanks,
+        maxSuffixRanks: new Uint8Array(index.maxScores.length),
+      };
+  }
+}
