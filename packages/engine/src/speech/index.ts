@@ -1,0 +1,2 @@
+export { convertTranscript, type LetterField } from './convertTranscript';
+export { getSpokenTerms, type SpokenTerm } from './spokenTerms';
