@@ -15,6 +15,10 @@ function foldCharacter(character: string, { extraLetters, substitutions }: Langu
  * Spanish `ñandú` gives `ÑANDU`. Characters that are not letters are preserved.
  */
 export function foldText(text: string, language: LanguageCode): string {
+  // Hermes normalizes through the platform's Unicode library, which is slow for a whole word list.
+  if (text.search(NON_ASCII_CHARACTERS) === -1) {
+    return text.toUpperCase();
+  }
   return text
     .normalize('NFC')
     .toLowerCase()
