@@ -1,0 +1,3 @@
+// Must precede the app: `uuid` requires `crypto.getRandomValues`, which Hermes lacks.
+import 'react-native-get-random-values';
+import './src/main';
