@@ -1,0 +1,173 @@
+import { MAX_WORD_LENGTH, MIN_WORD_LENGTH } from '@word-finder/engine/rules';
+import type { WordFilter } from '@word-finder/engine/search';
+
+import { COSTS } from '../costs';
+import { map, oneOf, optional, penalize, sequence, type Rule } from './combinators';
+import { createSubstringFeature, type Feature } from './feature';
+import { letterClass, letterNoun } from './letters';
+import {
+  cardinal,
+  comparison,
+  createBareQuantity,
+  createQuantity,
+  quantify,
+  quantity,
+  type Quantity,
+} from './quantities';
+
+/** Limits the alternatives that "three vowels in a row" expands to. */
+const MAX_RUN_ALTERNATIVE_COUNT = 729;
+
+function invertCounts(counts: number[]): number[] {
+  return createQuantity((count) => !counts.includes(count)).counts;
+}
+
+export function requireLength(counts: number[]): WordFilter[] | null {
+  const lengths = counts.filter((count) => count >= MIN_WORD_LENGTH);
+  return lengths.length > 0 ? [{ type: 'length', lengths }] : null;
+}
+
+/** Returns `null` unless `counts` is one range. */
+function requireCount(letters: string, counts: number[]): WordFilter[] | null {
+  const minCount = counts[0];
+  const maxCount = counts[counts.length - 1];
+  if (maxCount - minCount + 1 !== counts.length) {
+    return null;
+  }
+  if (maxCount === 0) {
+    return [{ type: 'excludes', letters }];
+  }
+  return letters.length === 1 && minCount > 0 && maxCount === MAX_WORD_LENGTH
+    ? [{ type: 'contains', letters: letters.repeat(minCount) }]
+    : [{ type: 'letterCount', letters, minCount, maxCount }];
+}
+
+function createCountFeature(letters: string, counts: number[]): Feature {
+  return {
+    present: requireCount(letters, counts),
+    absent: requireCount(letters, invertCounts(counts)),
+  };
+}
+
+function listCountsFrom(minCount: number): number[] {
+  return createQuantity((count) => count >= minCount).counts;
+}
+
+/** "with two e's" does not rule out a third. */
+function createLetterCountFeature(letter: string, { counts, isBare }: Quantity): Feature | null {
+  return letter.length === 1
+    ? createCountFeature(letter, isBare && counts[0] > 0 ? listCountsFrom(counts[0]) : counts)
+    : null;
+}
+
+const lengthUnit = oneOf(sequence(letterNoun, optional('length')), 'length');
+
+/** "5 letters", "length 4 to 6", "longer than 8". */
+const length = map(
+  oneOf(
+    quantify(lengthUnit),
+    map(
+      sequence('length', optional('of', 'be'), { quantity }, optional(letterNoun)),
+      (match) => match.quantity,
+    ),
+    penalize(comparison, COSTS.rareForm),
+  ),
+  ({ counts }): Feature => ({
+    present: requireLength(counts),
+    absent: requireLength(invertCounts(counts)),
+  }),
+);
+
+/** "3 vowels", "at most two consonants". */
+const classCount = map(quantify(letterClass), ({ unit, counts }) =>
+  createCountFeature(unit, counts),
+);
+
+/** "a vowel", "vowels". */
+export const classFeature: Rule<Feature> = map(
+  sequence(optional('article'), { letters: letterClass }),
+  ({ letters }) => createCountFeature(letters, listCountsFrom(1)),
+);
+
+const countedLetter = map(
+  sequence(optional('of', 'article'), optional(letterNoun), {
+    letter: oneOf('spelledLetters', 'pluralLetter'),
+  }),
+  ({ letter }) => letter,
+);
+
+const frequency: Rule<Quantity> = oneOf(
+  quantify(oneOf('times')),
+  map(
+    sequence(
+      {
+        qualifier: optional(
+          map(oneOf('exactly', 'only'), () => 'exactly'),
+          'atLeast',
+        ),
+      },
+      {
+        count: oneOf(
+          map('once', () => 1),
+          map('twice', () => 2),
+        ),
+      },
+    ),
+    ({ qualifier, count }) => ({ ...createBareQuantity(count), isBare: qualifier !== 'exactly' }),
+  ),
+);
+
+/** "5 letters q" is a length and a letter, whereas "2 letters e" counts the Es. */
+const letterCountWithNoun = map(
+  quantify(sequence(letterNoun, { letter: oneOf('spelledLetters', 'pluralLetter') })),
+  (match) => (match.counts[0] <= 3 ? createLetterCountFeature(match.unit.letter, match) : null),
+);
+
+/** "two e's", "the letter s three times", "zweimal E". */
+const letterCount = oneOf(
+  map(
+    quantify(sequence(optional('of'), { letter: oneOf('spelledLetters', 'pluralLetter') })),
+    (match) => createLetterCountFeature(match.unit.letter, match),
+  ),
+  penalize(letterCountWithNoun, COSTS.rareForm),
+  map(
+    oneOf(
+      sequence({ letter: countedLetter }, optional('repeated'), { frequency }),
+      sequence({ frequency }, { letter: countedLetter }),
+    ),
+    (match) => createLetterCountFeature(match.letter, match.frequency),
+  ),
+  map(
+    penalize(
+      oneOf(
+        sequence('repeated', { letter: countedLetter }),
+        sequence({ letter: countedLetter }, 'repeated'),
+      ),
+      COSTS.uncommonForm,
+    ),
+    ({ letter }) => createLetterCountFeature(letter, createBareQuantity(2)),
+  ),
+);
+
+function listRuns(letters: string, runLength: number): string[] {
+  return runLength === 0
+    ? ['']
+    : listRuns(letters, runLength - 1).flatMap((run) => [...letters].map((letter) => run + letter));
+}
+
+const runMember = oneOf('vowel', 'consonant', 'singleLetter', 'pluralLetter');
+
+/** "two o's in a row", "three consecutive vowels". */
+const run = map(
+  oneOf(
+    sequence({ count: cardinal }, { letters: runMember }, 'adjacent'),
+    sequence({ count: cardinal }, 'adjacent', { letters: runMember }),
+  ),
+  ({ count, letters }) =>
+    count > 1 && count <= MAX_WORD_LENGTH && letters.length ** count <= MAX_RUN_ALTERNATIVE_COUNT
+      ? createSubstringFeature(listRuns(letters, count))
+      : null,
+);
+
+/** A feature that counts all letters of the word, or some of them. */
+export const countFeature: Rule<Feature> = oneOf(length, classCount, letterCount, run);

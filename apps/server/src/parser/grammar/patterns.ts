@@ -1,0 +1,70 @@
+import type { Constraint } from '../constraint';
+import { COSTS } from '../costs';
+import { map, oneOf, optional, penalize, repeat, sequence, type Rule } from './combinators';
+import { cardinal } from './quantities';
+
+const MIN_SPACED_PATTERN_LENGTH = 3;
+const MAX_JOINED_CELL_LENGTH = 4;
+const MAX_BLANK_COUNT = 14;
+
+const countedBlanks = map(sequence({ count: cardinal }, 'blank'), ({ count }) =>
+  count <= MAX_BLANK_COUNT ? '?'.repeat(count) : null,
+);
+
+const cell = oneOf(
+  'singleLetter',
+  'wildcard',
+  map(oneOf('blank', 'anyLetter'), () => '?'),
+  map('star', () => '*'),
+  countedBlanks,
+  map('joinedLetters', (letters) => (letters.length <= MAX_JOINED_CELL_LENGTH ? letters : null)),
+);
+
+/** "s _ _ r _ e", "see blank tee", "b, two blanks, k". */
+const spacedPattern = map(
+  sequence(
+    { first: cell },
+    {
+      rest: repeat(
+        sequence(optional(penalize('comma', COSTS.punctuation), 'followedBy'), { cell }),
+      ),
+    },
+  ),
+  ({ first, rest }) => {
+    const text = first + rest.map((item) => item.cell).join('');
+    return text.length >= MIN_SPACED_PATTERN_LENGTH && /[?*]/.test(text) ? text : null;
+  },
+);
+
+/** The value has `?` for one letter and `*` as typed. */
+export const pattern: Rule<string> = oneOf(
+  'typedPattern',
+  penalize(spacedPattern, COSTS.uncommonForm),
+);
+
+/** After "matching", a final question mark is a wildcard. */
+const patternWithFinalWildcard = map(
+  sequence('pattern', { letters: 'joinedLetters' }, { blanks: 'trailingBlank' }),
+  ({ letters, blanks }) => ({ text: letters + '?'.repeat(blanks.length) }),
+);
+
+const wholeWordPattern = map(
+  oneOf(
+    sequence(optional('with', 'have', 'possess'), optional('pattern'), {
+      text: 'typedPattern',
+    }),
+    sequence(optional(sequence(optional('with'), 'pattern')), { text: pattern }),
+    sequence('pattern', { text: 'wildcard' }),
+    patternWithFinalWildcard,
+  ),
+  ({ text }): Constraint[] => [{ type: 'rawPattern', pattern: text }],
+);
+
+/** "containing a?b". */
+const containedPattern = map(
+  sequence('contain', { text: 'typedPattern' }),
+  ({ text }): Constraint[] | null =>
+    /^[?*]|[?*]$/.test(text) ? null : [{ type: 'pattern', pattern: `*${text}*` }],
+);
+
+export const patternClause: Rule<Constraint[]> = oneOf(wholeWordPattern, containedPattern);

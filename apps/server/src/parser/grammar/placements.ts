@@ -1,0 +1,235 @@
+import { MAX_WORD_LENGTH } from '@word-finder/engine/rules';
+
+import { concatAll, removeLetters, type Color, type Constraint } from '../constraint';
+import { COSTS } from '../costs';
+import { map, oneOf, optional, penalize, repeat, sequence, type Rule } from './combinators';
+import { letterClass, letterList, letterNoun, negation } from './letters';
+import { locationList, type LocationList } from './locations';
+import { pattern } from './patterns';
+import { placeElsewhere, placeSubject, type Subject } from './placementConstraints';
+import { color } from './puzzles';
+import { cardinal } from './quantities';
+import { doubleLetterNoun, equalLetterPair } from './shapeFeatures';
+
+/** In "with e and a in the middle", the location applies to the last member only. */
+const listSubject = map(
+  penalize(letterList, ({ groups, connective }) => {
+    if (connective === 'and') {
+      return COSTS.rareForm;
+    }
+    return connective === 'comma' && groups.length > 1 ? COSTS.listComma : 0;
+  }),
+  (list): Subject => ({ type: 'list', list }),
+);
+
+const classSubject = map(
+  sequence(
+    {
+      count: optional(
+        cardinal,
+        map('article', () => 1),
+      ),
+    },
+    { letters: letterClass },
+    { exception: optional(sequence('except', { list: letterList })) },
+    optional('adjacent'),
+  ),
+  ({ count = 1, letters, exception }): Subject | null => {
+    const permittedLetters = removeLetters(letters, exception?.list.groups.join('') ?? '');
+    const isValid = permittedLetters && count > 0 && count <= MAX_WORD_LENGTH;
+    return isValid ? { type: 'class', letters: permittedLetters, count } : null;
+  },
+);
+
+const doubleLetterSubject = map(
+  sequence(optional('article'), oneOf(doubleLetterNoun, equalLetterPair)),
+  (): Subject => ({ type: 'doubleLetter' }),
+);
+
+const sameLetterSubject = map(
+  sequence(optional('article'), 'same', optional(letterNoun)),
+  (): Subject => ({ type: 'sameLetter' }),
+);
+
+const subject: Rule<Subject> = oneOf(
+  classSubject,
+  doubleLetterSubject,
+  sameLetterSubject,
+  listSubject,
+  map(penalize(pattern, COSTS.lastResort), (text): Subject => ({ type: 'pattern', pattern: text })),
+);
+
+const possession = oneOf('with', 'have', 'contain');
+const trailingColor = optional(map(sequence(optional('be'), { color }), (match) => match.color));
+
+/** The words before a placement. The value tells whether they assert or deny the letters. */
+const introduction: Rule<'present' | 'absent' | undefined> = optional(
+  map(possession, () => 'present' as const),
+  map(
+    oneOf(
+      'without',
+      sequence(optional(possession), oneOf('not', 'nor'), optional(possession), optional('of')),
+    ),
+    () => 'absent' as const,
+  ),
+);
+
+function placeColored(
+  placedSubject: Subject,
+  target: LocationList,
+  isNegated: boolean,
+  feedbackColor: Color | undefined,
+): Constraint[] | null {
+  if (feedbackColor === 'gray') {
+    return null;
+  }
+  return feedbackColor === 'yellow'
+    ? placeElsewhere(placedSubject, target)
+    : placeSubject(placedSubject, target, isNegated);
+}
+
+const locationThenSubject = sequence(
+  { introduction },
+  { target: locationList },
+  optional('be'),
+  { isNegated: negation },
+  optional('be', 'with', 'at', 'of'),
+  { leadingColor: optional(color) },
+  { subject },
+  { trailingColor },
+);
+
+/** "starts with st", "the second letter is not a vowel". */
+const locationFirst = map(locationThenSubject, (match) =>
+  placeColored(
+    match.subject,
+    match.target,
+    match.isNegated || match.introduction === 'absent',
+    match.leadingColor ?? match.trailingColor,
+  ),
+);
+
+/** "does not start with a or end with e". */
+const negatedPair = map(
+  sequence({ first: locationThenSubject }, 'or', { second: locationThenSubject }),
+  ({ first, second }) =>
+    first.isNegated || first.introduction === 'absent'
+      ? concatAll([first, second].map((match) => placeSubject(match.subject, match.target, true)))
+      : null,
+);
+
+/** "ends in g but not ing": the exception extends the affix, so it shares the location. */
+const affixWithException = map(
+  sequence(
+    { target: locationList },
+    optional('with', 'at'),
+    { affix: letterList },
+    optional('comma'),
+    oneOf('except', sequence(optional('but', 'and'), 'not')),
+    optional('with', 'at'),
+    { exception: letterList },
+  ),
+  ({ target, affix, exception }) =>
+    exception.groups.every((group) => group.length > 1 && group.includes(affix.groups.join('')))
+      ? concatAll([
+          placeSubject({ type: 'list', list: affix }, target, false),
+          placeSubject({ type: 'list', list: exception }, target, true),
+        ])
+      : null,
+);
+
+const trailingTarget = penalize(locationList, ({ isVerb }) => (isVerb ? COSTS.uncommonForm : 0));
+
+/** "with a in the middle", "die nicht mit S anfangen", "yellow r in position 3". */
+const subjectFirst = map(
+  sequence(
+    { introduction },
+    { leadingColor: optional(color) },
+    { subject },
+    { middleColor: trailingColor },
+    optional('be'),
+    { isNegated: negation },
+    optional('be'),
+    { target: trailingTarget },
+    { trailingColor: penalize(trailingColor, (value) => (value ? COSTS.ambiguousLetter : 0)) },
+  ),
+  (match) =>
+    match.isNegated && match.introduction === 'present' && !match.target.isVerb
+      ? placeElsewhere(match.subject, match.target)
+      : placeColored(
+          match.subject,
+          match.target,
+          match.isNegated || match.introduction === 'absent',
+          match.leadingColor ?? match.middleColor ?? match.trailingColor,
+        ),
+);
+
+const excludedTarget = oneOf(
+  sequence(oneOf('not', 'nor'), optional('nor'), { target: trailingTarget }),
+  penalize(sequence({ target: trailingTarget }, 'not'), COSTS.uncommonForm),
+);
+
+/** "with e but not at the end", "r is in the word, not first and not third". */
+const presentElsewhere = map(
+  sequence(
+    optional(possession, 'possess'),
+    { subject: listSubject },
+    optional('contain', 'have', 'required', 'anywhere', 'yellow'),
+    {
+      exclusions: repeat(
+        sequence(
+          optional('comma'),
+          optional('but', 'and'),
+          { exclusion: excludedTarget },
+          optional(sequence(optional('with', 'at'), 'pronoun')),
+        ),
+      ),
+    },
+  ),
+  (match) =>
+    concatAll(
+      match.exclusions.map(({ exclusion }) => placeElsewhere(match.subject, exclusion.target)),
+    ),
+);
+
+/** "the first letter is the same as the last". */
+const equalLocations = map(
+  sequence(
+    { first: locationList },
+    optional('be'),
+    { isNegated: negation },
+    optional('with', 'at'),
+    { subject: sameLetterSubject },
+    optional('with'),
+    { second: locationList },
+    optional('with'),
+  ),
+  ({ first, second, isNegated, subject: sameLetter }) =>
+    placeSubject(
+      sameLetter,
+      { ...first, locations: [...first.locations, ...second.locations] },
+      isNegated,
+    ),
+);
+
+/** "pre-", "-tion". */
+const hyphenatedAffix = map(
+  sequence(optional('with', 'at'), {
+    filter: oneOf(
+      map('prefix', (prefix): Constraint => ({ type: 'startsWith', alternatives: [prefix] })),
+      map('suffix', (suffix): Constraint => ({ type: 'endsWith', alternatives: [suffix] })),
+    ),
+  }),
+  ({ filter }) => [filter],
+);
+
+/** A clause that says what is, or is not, at some location of the word. */
+export const placementClause: Rule<Constraint[]> = oneOf(
+  affixWithException,
+  locationFirst,
+  negatedPair,
+  subjectFirst,
+  presentElsewhere,
+  equalLocations,
+  hyphenatedAffix,
+);

@@ -1,0 +1,113 @@
+import type { WordShape } from '@word-finder/engine/search';
+
+import { concatAll } from '../constraint';
+import { COSTS } from '../costs';
+import { map, oneOf, optional, penalize, sequence, type Rule } from './combinators';
+import { requireLength } from './countFeatures';
+import { createSubstringFeature, negateFeature, type Feature } from './feature';
+import { letterNoun } from './letters';
+import { cardinal, quantity } from './quantities';
+
+function createShapeFeature(shape: WordShape): Feature {
+  return {
+    present: [{ type: 'shape', shape }],
+    absent: [{ type: 'shape', shape, isNegated: true }],
+  };
+}
+
+const REPEATED_LETTER = createShapeFeature('repeatedLetter');
+
+const two = map(cardinal, (count) => count === 2 || null);
+const twice = oneOf('twice', sequence(two, 'times'), sequence('moreThan', 'once'));
+const sameLetter = oneOf(sequence('same', letterNoun), sequence(letterNoun, 'same'));
+
+/** "two identical letters", "the same letter twice". */
+export const equalLetterPair = oneOf(
+  sequence(oneOf(two, twice), sameLetter),
+  sequence(sameLetter, twice),
+);
+
+/** "double letters", "lettres doubles", "doppie". */
+export const doubleLetterNoun = oneOf(
+  sequence('double', letterNoun),
+  sequence(letterNoun, 'double'),
+  penalize('double', COSTS.rareForm),
+);
+
+const repeatedLetterNoun = oneOf(
+  equalLetterPair,
+  sequence('repeated', optional('not'), letterNoun),
+  sequence(letterNoun, optional('use'), oneOf('repeated', twice)),
+  penalize(oneOf('repeated', sameLetter), COSTS.rareForm),
+);
+
+const doubleLetter = map(
+  oneOf(
+    sequence(doubleLetterNoun, optional('adjacent')),
+    sequence(repeatedLetterNoun, 'adjacent'),
+    sequence(optional(two), 'adjacent', oneOf(repeatedLetterNoun, doubleLetterNoun)),
+    sequence(optional(two), 'same', 'adjacent', letterNoun),
+    sequence(optional(two), letterNoun, 'adjacent', 'same'),
+  ),
+  () => createShapeFeature('doubleLetter'),
+);
+
+const classNoun = oneOf('vowel', 'consonant');
+
+/** "a double vowel". */
+const doubleClassMember = map(
+  oneOf(sequence('double', { letters: classNoun }), sequence({ letters: classNoun }, 'double')),
+  ({ letters }) => createSubstringFeature([...letters].map((letter) => letter.repeat(2))),
+);
+
+const differentLetters = oneOf(
+  sequence('different', letterNoun),
+  sequence(letterNoun, optional('all'), 'different'),
+);
+
+/** "all different letters", "letters do not repeat". */
+const noRepeatedLetter = map(
+  oneOf(
+    sequence(optional('all', 'only'), differentLetters),
+    sequence('all', 'different'),
+    sequence(letterNoun, 'not', 'repeated'),
+    sequence(
+      'all',
+      letterNoun,
+      optional('use'),
+      optional('only', 'exactly'),
+      oneOf('once', sequence('number', optional('only'), 'times')),
+    ),
+  ),
+  () => negateFeature(REPEATED_LETTER),
+);
+
+/** "5 different letters". */
+const distinctLetterCount = map(sequence({ quantity }, differentLetters), (match): Feature => ({
+  present: concatAll([requireLength(match.quantity.counts), REPEATED_LETTER.absent]),
+  absent: null,
+}));
+
+/** A feature of how the letters of a word relate to each other. */
+export const shapeFeature: Rule<Feature> = map(
+  sequence(
+    optional(
+      'article',
+      sequence(
+        'atLeast',
+        map(cardinal, (count) => count === 1 || null),
+      ),
+    ),
+    {
+      feature: oneOf(
+        doubleLetter,
+        doubleClassMember,
+        map(repeatedLetterNoun, () => REPEATED_LETTER),
+        noRepeatedLetter,
+        distinctLetterCount,
+        map('palindrome', () => createShapeFeature('palindrome')),
+      ),
+    },
+  ),
+  ({ feature }) => feature,
+);

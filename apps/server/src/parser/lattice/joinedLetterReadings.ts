@@ -1,0 +1,68 @@
+import { COSTS } from '../costs';
+import { getSenseTypes } from '../vocabulary/vocabulary';
+import { foldLetters, hasReading, type Reading, type Sentence } from './reading';
+
+const MAX_AFFIX_LENGTH = 4;
+const MAX_KEYWORD_AFFIX_LENGTH = 3;
+const PLURAL_SUFFIXES = ['s', 'es', 'er'];
+
+/** Returns whether the token at `index` is in uppercase within a text that is not. */
+export function isEmphasized({ tokens }: Sentence, index: number): boolean {
+  return /^\p{Lu}+$/u.test(tokens[index].text) && tokens.some(({ text }) => /^\p{Ll}/u.test(text));
+}
+
+function getJoinedLettersCost(sentence: Sentence, keywords: Reading[][], index: number): number {
+  const { tokens, vocabulary } = sentence;
+  const { kind, key } = tokens[index];
+  if (kind !== 'word' || isEmphasized(sentence, index)) {
+    return 0;
+  }
+
+  const next = tokens[index + 1];
+  const precedesUnknownWord =
+    next?.kind === 'word' && next.key.length >= MAX_AFFIX_LENGTH && !keywords[index + 1].length;
+  const isProse = key.length >= MAX_AFFIX_LENGTH || hasReading(keywords[index], ['article', 'not']);
+  if (precedesUnknownWord && isProse) {
+    return COSTS.sequenceInProse;
+  }
+  if (getSenseTypes(vocabulary, key).some((type) => type !== 'letterName')) {
+    return key.length > MAX_KEYWORD_AFFIX_LENGTH ? COSTS.keywordSequence : COSTS.unlikelySequence;
+  }
+  return key.length > MAX_AFFIX_LENGTH ? COSTS.unlikelySequence : COSTS.sequence;
+}
+
+/** Returns the letter of which `word` is a plural: "Es" gives E, and Spanish "erres" gives R. */
+function findPluralLetter({ vocabulary, language }: Sentence, word: string): string | null {
+  for (const suffix of PLURAL_SUFFIXES.filter((ending) => word.endsWith(ending))) {
+    const stem = word.slice(0, -suffix.length);
+    const senses = vocabulary.root.children.get(stem)?.senses;
+    const letter =
+      stem.length === 1 ? stem : senses?.find(({ type }) => type === 'letterName')?.value;
+    if (letter) {
+      return foldLetters(letter, language);
+    }
+  }
+  return null;
+}
+
+/** Returns the readings of the token at `index` as the letters that spell it, or as a plural. */
+export function findJoinedLetterReadings(
+  sentence: Sentence,
+  keywords: Reading[][],
+  index: number,
+): Reading[] {
+  const { text } = sentence.tokens[index];
+  const letters = foldLetters(text, sentence.language);
+  if (!letters || letters.length === 1) {
+    return [];
+  }
+
+  const end = index + 1;
+  const cost = getJoinedLettersCost(sentence, keywords, index);
+  const readings: Reading[] = [{ type: 'joinedLetters', end, cost, value: letters }];
+  const pluralLetter = findPluralLetter(sentence, text.toLowerCase());
+  if (pluralLetter) {
+    readings.push({ type: 'pluralLetter', end, cost: COSTS.ambiguousLetter, value: pluralLetter });
+  }
+  return readings;
+}

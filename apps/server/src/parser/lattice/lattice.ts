@@ -1,0 +1,66 @@
+import { COSTS } from '../costs';
+import { findJoinedLetterReadings } from './joinedLetterReadings';
+import { findKeywordReadings } from './keywordReadings';
+import { hasReading, type Reading, type Sentence, type Terminal } from './reading';
+import { findSpelledLetterReadings } from './spelledLetterReadings';
+import { findSymbolReadings } from './symbolReadings';
+
+/** For each token index, every reading that starts there. */
+export type Lattice = Reading[][];
+
+const FILLER_TYPES: Terminal[] = [
+  'filler',
+  'question',
+  'article',
+  'pronoun',
+  'be',
+  'at',
+  'of',
+  'word',
+];
+/** These need a following word, so a final "a" or "e" is a letter. */
+const PROCLITIC_TYPES: Terminal[] = ['article', 'and', 'or', 'at', 'be', 'have', 'filler'];
+const MIN_FILLER_TYPO_LENGTH = 6;
+
+function isClauseFinal({ tokens }: Sentence, index: number): boolean {
+  return /^[,.;!?]?$/.test(tokens[index + 1]?.text ?? '');
+}
+
+export function buildLattice(sentence: Sentence): Lattice {
+  const keywords = findKeywordReadings(sentence).map((readings, index) =>
+    /^\p{L}$/u.test(sentence.tokens[index].text) && isClauseFinal(sentence, index)
+      ? readings.filter(({ type }) => !PROCLITIC_TYPES.includes(type))
+      : readings,
+  );
+  const spelledLetters = findSpelledLetterReadings(sentence, keywords);
+  const isQuestion = keywords.some((readings) => hasReading(readings, ['question']));
+
+  return keywords.map((readings, index) => [
+    ...readings,
+    ...spelledLetters[index],
+    ...findJoinedLetterReadings(sentence, keywords, index),
+    ...findSymbolReadings(sentence, index).filter(
+      ({ type, value }) => !(isQuestion && type === 'trailingBlank' && value.length === 1),
+    ),
+  ]);
+}
+
+/**
+ * Returns the cost of skipping the `reading` at `start` as filler, or `null` if it is none.
+ * A short unknown word is never filler by a typo: "verb" is one edit from "very".
+ */
+export function getFillerCost(lattice: Lattice, start: number, reading: Reading): number | null {
+  if (!FILLER_TYPES.includes(reading.type)) {
+    return null;
+  }
+  const spelling = lattice[start].find(
+    ({ type, end }) => end === reading.end && (type === 'joinedLetters' || type === 'singleLetter'),
+  );
+  const isShortTypo =
+    reading.cost > 0 && spelling !== undefined && spelling.value.length < MIN_FILLER_TYPO_LENGTH;
+  if (isShortTypo && reading.type !== 'word') {
+    return null;
+  }
+  const isSingleLetter = spelling?.type === 'singleLetter' && spelling.cost === 0;
+  return reading.cost + (isSingleLetter ? COSTS.singleLetterFiller : COSTS.filler);
+}

@@ -1,0 +1,49 @@
+import { BLANK, MAX_WORD_LENGTH } from '@word-finder/engine/rules';
+import { HONEYCOMB_LETTER_COUNT, MIN_HONEYCOMB_LENGTH } from '@word-finder/engine/search';
+
+import { hasMode, removeDuplicateLetters, selectConstraints, type Constraint } from '../constraint';
+
+const HONEYCOMB_WORD_LENGTHS = Array.from(
+  { length: MAX_WORD_LENGTH - MIN_HONEYCOMB_LENGTH + 1 },
+  (_, offset) => MIN_HONEYCOMB_LENGTH + offset,
+);
+
+/**
+ * Replaces the letters and the center letter of a honeycomb puzzle with the filters of its rules.
+ * Seven distinct letters with a middle letter and no length are a honeycomb even if it is not named.
+ */
+export function resolveHoneycomb(constraints: Constraint[]): Constraint[] {
+  const [outer, ...otherCandidates] = selectConstraints(constraints, 'rackCandidate')
+    .filter(({ tiles }) => !tiles.includes(BLANK))
+    .sort((first, second) => second.tiles.length - first.tiles.length);
+  if (!outer) {
+    return constraints;
+  }
+
+  const center = selectConstraints(constraints, 'middle').find(
+    ({ alternatives, isNegated }) => !isNegated && alternatives.join('').length === 1,
+  );
+  const letters = removeDuplicateLetters(
+    [
+      outer.tiles,
+      ...(center?.alternatives ?? []),
+      ...otherCandidates.map(({ tiles }) => tiles),
+      ...selectConstraints(constraints, 'contains').map((filter) => filter.letters),
+    ].join(''),
+  );
+  const isImplied = center !== undefined && selectConstraints(constraints, 'length').length === 0;
+  const isNamed = hasMode(constraints, 'honeycomb', 'pangram');
+  if (!isNamed && !(isImplied && letters.length === HONEYCOMB_LETTER_COUNT)) {
+    return constraints;
+  }
+
+  const requiredLetters = hasMode(constraints, 'pangram', 'allTiles')
+    ? [letters]
+    : (center?.alternatives ?? []);
+  return [
+    { type: 'onlyLetters', letters },
+    ...requiredLetters.map((required): Constraint => ({ type: 'contains', letters: required })),
+    { type: 'length', lengths: HONEYCOMB_WORD_LENGTHS },
+    ...constraints.filter((constraint) => constraint !== outer && constraint !== center),
+  ];
+}
