@@ -1,7 +1,7 @@
 import { LANGUAGE_CODES, type LanguageCode } from '@word-finder/engine/rules';
 import { getSpokenTerms, type SpokenTerm } from '@word-finder/engine/speech';
 
-import { normalizeWord } from './spelling';
+import { isWithinOneEdit, normalizeWord } from './spelling';
 import { DANISH } from './tables/da';
 import { GERMAN } from './tables/de';
 import { ENGLISH } from './tables/en';
