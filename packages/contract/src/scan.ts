@@ -47,6 +47,7 @@ const boardReadingSchema = z.object({
   layout: z
     .array(z.string().length(BOARD_SIZE))
     .length(BOARD_SIZE)
+    .readonly()
     .nullable()
     .describe(
       'The premium squares of a screenshot: d and t multiply a letter, D and T a word, and "." is none.',

@@ -1,0 +1,58 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { auth } from '@googleapis/androidpublisher';
+import { createRemoteJWKSet } from 'jose';
+import { z } from 'zod';
+
+import type { StoreConfig } from '../config';
+import { createAppStoreGateway } from './appStore/appStoreGateway';
+import { createGooglePlayGateway } from './googlePlay/googlePlayGateway';
+import { STORE_TIMEOUT_MS, type StoreGateways } from './storeGateway';
+
+const serviceAccountKeySchema = z.object({ client_email: z.email(), private_key: z.string() });
+
+export function createProductionGateways(config: StoreConfig): StoreGateways {
+  const serviceAccountKey = serviceAccountKeySchema.parse(
+    JSON.parse(readFileSync(config.GOOGLE_SERVICE_ACCOUNT_KEY_FILE, 'utf8')),
+  );
+
+  return {
+    apple: createAppStoreGateway({
+      bundleId: config.APPLE_BUNDLE_ID,
+      appAppleId: config.APPLE_APP_ID,
+      issuerId: config.APPLE_ISSUER_ID,
+      keyId: config.APPLE_KEY_ID,
+      privateKey: readFileSync(config.APPLE_PRIVATE_KEY_FILE, 'utf8'),
+      rootCertificates: readRootCertificates(config.APPLE_ROOT_CERTIFICATE_DIRECTORY),
+      enableOnlineChecks: true,
+      productionUrl: 'https://api.storekit.apple.com',
+      sandboxUrl: 'https://api.storekit-sandbox.apple.com',
+    }),
+    google: createGooglePlayGateway({
+      packageName: config.GOOGLE_PACKAGE_NAME,
+      clientOptions: {
+        // `GoogleAuth` would also search for credentials at the cloud metadata address.
+        auth: new auth.JWT({
+          email: serviceAccountKey.client_email,
+          key: serviceAccountKey.private_key,
+          scopes: 'https://www.googleapis.com/auth/androidpublisher',
+          transporterOptions: { timeout: STORE_TIMEOUT_MS },
+        }),
+      },
+      pushAuthentication: {
+        keySet: createRemoteJWKSet(new URL('https://www.googleapis.com/oauth2/v3/certs')),
+        audience: config.GOOGLE_PUSH_AUDIENCE,
+        serviceAccountEmail: config.GOOGLE_PUSH_SERVICE_ACCOUNT_EMAIL,
+      },
+    }),
+  };
+}
+
+function readRootCertificates(directory: string): Buffer[] {
+  const fileNames = readdirSync(directory).filter((fileName) => fileName.endsWith('.cer'));
+  if (fileNames.length === 0) {
+    throw new Error(`APPLE_ROOT_CERTIFICATE_DIRECTORY "${directory}" contains no .cer file.`);
+  }
+  return fileNames.map((fileName) => readFileSync(path.join(directory, fileName)));
+}

@@ -1,0 +1,90 @@
+import sharp from 'sharp';
+
+import { createImageBase64 } from '../../test/images';
+import { FAKE_WORKER_PATH } from '../../test/recognitionWorker.fake.cjs';
+import { setUpTestServer } from '../../test/testServer';
+import { createRecognitionPool, QUEUE_LENGTH_PER_WORKER } from './recognitionPool';
+
+const BLOCKING_TASK = { imageBytes: Buffer.from('block'), language: 'en' };
+
+const server = setUpTestServer();
+let pool;
+
+afterEach(() => pool.close());
+
+test('runs the real recognition in a worker thread', async () => {
+  pool = createRecognitionPool(1);
+  server.dependencies.recognizer = pool;
+  const blankImage = await sharp({
+    create: { width: 600, height: 600, channels: 3, background: 'white' },
+  })
+    .jpeg()
+    .toBuffer();
+
+  const response = await server
+    .createClient()
+    .requestScan({ imageBase64: blankImage.toString('base64') });
+
+  expect(response.body.code).toBe('board_unreadable');
+});
+
+describe('with one fake worker', () => {
+  beforeEach(async () => {
+    pool = createRecognitionPool(1, FAKE_WORKER_PATH);
+    server.dependencies.recognizer = pool;
+    // Waits for the worker to start.
+    await server.createClient().requestScan();
+  });
+
+  test('replaces a crashed worker and charges nothing for its scan', async () => {
+    const client = server.createClient();
+
+    const crashedScan = await client.requestScan({ imageBase64: createImageBase64('crash') });
+    const nextScan = await client.requestScan();
+
+    expect(crashedScan.body.code).toBe('internal_error');
+    expect(nextScan.body.usedCredit).toBe('free');
+  });
+
+  test('replaces a blocked worker when its task times out', async () => {
+    const blockedTask = pool.recognizeBoard(BLOCKING_TASK, AbortSignal.timeout(50));
+
+    await expect(blockedTask).rejects.toMatchObject({ name: 'AbortError' });
+    expect(await server.createClient().requestScan()).toMatchObject({ status: 200 });
+  });
+
+  describe('and a full queue', () => {
+    let controller;
+    let blockedTasks;
+
+    beforeEach(() => {
+      controller = new AbortController();
+      blockedTasks = Promise.allSettled(
+        Array.from({ length: 1 + QUEUE_LENGTH_PER_WORKER }, () =>
+          pool.recognizeBoard(BLOCKING_TASK, controller.signal),
+        ),
+      );
+    });
+
+    afterEach(async () => {
+      controller.abort();
+      await blockedTasks;
+    });
+
+    test('answers 429 before it parses the body', async () => {
+      const response = await server.post('/scan', {});
+
+      expect(response).toMatchObject({
+        status: 429,
+        headers: { 'retry-after': '1' },
+        body: { code: 'server_busy' },
+      });
+    });
+
+    test('rejects a task whose request arrived before the queue filled', async () => {
+      const task = pool.recognizeBoard(BLOCKING_TASK, controller.signal);
+
+      await expect(task).rejects.toMatchObject({ code: 'server_busy' });
+    });
+  });
+});

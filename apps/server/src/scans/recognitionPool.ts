@@ -1,0 +1,60 @@
+import path from 'node:path';
+
+import type { LanguageCode } from '@word-finder/engine/rules';
+import { Piscina } from 'piscina';
+
+import { ApiError } from '../apiError';
+import type { RecognitionResult } from '../recognition/recognitionResult';
+import { disableOnnxTelemetry } from '../recognition/telemetry';
+
+const RECOGNITION_WORKER_PATH = path.join(__dirname, 'recognitionWorker.cjs');
+
+/** Keeps the longest wait in the queue well below the deadline of a scan. */
+export const QUEUE_LENGTH_PER_WORKER = 4;
+
+interface RecognitionTask {
+  imageBytes: Uint8Array;
+  language: LanguageCode;
+}
+
+export interface Recognizer {
+  /** Throws `server_busy` if the queue is full. */
+  assertCapacity(): void;
+  /** Aborting `signal` removes the task from the queue or terminates its worker. */
+  recognizeBoard(task: RecognitionTask, signal: AbortSignal): Promise<RecognitionResult>;
+}
+
+export interface RecognitionPool extends Recognizer {
+  close(): Promise<void>;
+}
+
+export function createRecognitionPool(
+  workerCount: number,
+  workerPath = RECOGNITION_WORKER_PATH,
+): RecognitionPool {
+  disableOnnxTelemetry();
+  const pool = new Piscina<RecognitionTask, RecognitionResult>({
+    filename: workerPath,
+    minThreads: workerCount,
+    maxThreads: workerCount,
+  });
+  const maxQueueLength = workerCount * QUEUE_LENGTH_PER_WORKER;
+
+  function assertCapacity(): void {
+    if (pool.queueSize >= maxQueueLength) {
+      throw new ApiError(
+        'server_busy',
+        `The recognition queue holds its limit of ${maxQueueLength} scans.`,
+      );
+    }
+  }
+
+  return {
+    assertCapacity,
+    async recognizeBoard(task, signal) {
+      assertCapacity();
+      return pool.run(task, { signal });
+    },
+    close: () => pool.close(),
+  };
+}
