@@ -4,6 +4,8 @@ import type { DatasetEvaluator } from './dataset';
 
 // The imports are dynamic so that one dataset does not load the models and libraries of another.
 const DATASET_LOADERS: Record<string, () => Promise<DatasetEvaluator>> = {
+  daily: async () => (await import('./daily')).evaluateDaily,
+  photos: async () => (await import('./photos')).evaluatePhotos,
   plays: async () => (await import('./plays')).evaluatePlays,
   scores: async () => (await import('./scores')).evaluateScores,
 };

@@ -79,8 +79,8 @@ export function createSimulator({
     version++;
     for (let index = 0; index < group.length; index++) {
       const candidate = group[index];
-      const code = codes[candidate];
-      if (code !== ALL_GREEN_CODE) {
+      if (candidate !== guess) {
+        const code = codes[candidate];
         const rank = versionsByCode[code] === version ? sizesByCode[code] : 0;
         versionsByCode[code] = version;
         sizesByCode[code] = rank + 1;
