@@ -21,6 +21,7 @@ export type DeferredConstraint =
   | { type: 'boardLetters'; letters: string }
   | { type: 'middle'; alternatives: string[]; isNegated: boolean }
   | { type: 'rawPattern'; pattern: string }
+  | { type: 'excludesUnconfirmed'; letters: string }
   | { type: 'guess'; word: string }
   | { type: 'feedback'; color: Color; letters: string }
   | { type: 'mode'; mode: Mode };

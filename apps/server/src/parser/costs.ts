@@ -11,7 +11,7 @@ export const COSTS = {
   singleLetterFiller: 5,
   danglingPreposition: 9,
   /** A whole constraint that no filter expresses: "rhymes with cat". */
-  unsupportedClause: 10,
+  unsupportedClause: 3,
   unrecognizedWord: 20,
 
   // Reading a word as a keyword.
@@ -29,6 +29,8 @@ export const COSTS = {
   sequenceInProse: 32,
 
   // Choosing between constructions.
+  clause: 0.125,
+  tieBreaker: 0.25,
   listComma: 1,
   blankCount: 1.5,
   uncommonForm: 2,

@@ -21,6 +21,7 @@ const HINT_TERMINALS: Terminal[] = [
   'length',
   'spelledLetters',
   'typedPattern',
+  'typedRack',
   'wildcard',
   'blank',
   'prefix',
@@ -31,27 +32,22 @@ const HINT_TERMINALS: Terminal[] = [
   'bingo',
 ];
 
-function hasHint(lattice: Lattice): boolean {
-  const hasAny = (types: Terminal[]): boolean =>
-    lattice.some((readings) => hasReading(readings, types));
-  return hasAny(HINT_TERMINALS) || (hasAny(['start', 'end']) && hasAny(['with', 'at']));
-}
-
 /**
  * Returns whether a text is a word search. Ordinary sentences contain clauses by accident, such as
- * "starts in a" in "who starts in a game with 4 players", so a text that does not name the topic
- * must yield more constraints than unrecognized words.
+ * "starts in a" in "who starts in a game with 4 players", so in a text that does not name the topic,
+ * the clauses and hints must outweigh the unrecognized words.
  */
 export function isWordSearch(
   lattice: Lattice,
-  constraintCount: number,
+  clauseCount: number,
   unrecognizedWordCount: number,
 ): boolean {
-  if (constraintCount === 0) {
-    return false;
+  const hasAny = (...types: Terminal[]): boolean =>
+    lattice.some((readings) => hasReading(readings, types));
+  if (hasAny(...TOPIC_TERMINALS)) {
+    return clauseCount > 0 || unrecognizedWordCount === 0;
   }
-  return (
-    lattice.some((readings) => hasReading(readings, TOPIC_TERMINALS)) ||
-    (hasHint(lattice) && constraintCount > unrecognizedWordCount)
-  );
+  const hasAffixPhrase = hasAny('start', 'end') && hasAny('with', 'at');
+  const hintCount = HINT_TERMINALS.filter((type) => hasAny(type)).length + Number(hasAffixPhrase);
+  return hintCount > 0 && clauseCount + hintCount > unrecognizedWordCount + 1;
 }

@@ -46,7 +46,14 @@ export function parseRequest(text: string, language: LanguageCode): ParseRespons
   );
   const unrecognizedWords = listUnrecognizedWords(tokens, segments, unresolvedConstraints);
 
-  if (!isWordSearch(lattice, filters.length + (rack ? 1 : 0), unrecognizedWords.length)) {
+  const clauseCount = segments.filter(({ constraints }) =>
+    constraints?.some(({ type }) => type !== 'mode'),
+  ).length;
+
+  if (
+    (filters.length === 0 && !rack) ||
+    !isWordSearch(lattice, clauseCount, unrecognizedWords.length)
+  ) {
     return null;
   }
   return { ...summarizeFilters(filters), filters, ...(rack && { rack }), unrecognizedWords };

@@ -1,24 +1,6 @@
-import { COSTS } from '../costs';
-import { getFillerCost, type Lattice } from '../lattice/lattice';
-import type { Reading, Terminal } from '../lattice/reading';
-
-/** A parse of the tokens from a start index up to the exclusive index `end`. */
-export interface Match<Value> {
-  end: number;
-  cost: number;
-  value: Value;
-}
-
-/** The state of one parse. */
-export interface Chart {
-  /** For each token index, the readings that start there or after some filler. */
-  terminals: Map<Terminal, Match<string>[]>[];
-  /** Memoized matches, by rule id and then by token index. */
-  matches: Match<unknown>[][][];
-}
-
-/** Returns the cheapest match from `start` for each possible end. */
-export type Rule<Value> = (chart: Chart, start: number) => readonly Match<Value>[];
+import type { Terminal } from '../lattice/reading';
+import { addMatch, type Match } from './chart';
+import { createRule, matchRule, NO_MATCHES, type Rule } from './rule';
 
 type Operand = Terminal | Rule<unknown>;
 type ValueOf<Source> = Source extends Rule<infer Value> ? Value : string;
@@ -30,100 +12,53 @@ type Captures<Parts> = Parts extends [infer First, ...infer Rest]
       Captures<Rest>
   : unknown;
 
-const NO_MATCHES: never[] = [];
-const MAX_SKIP_COST = 12;
-/** A rule keeps this many matches for each start, which makes parsing linear. */
-const BEAM_WIDTH = 6;
+const terminalRules = new Map<Terminal, Rule<string>>();
 
-let ruleCount = 0;
-
-function addMatch<Value>(matches: Match<Value>[], match: Match<Value>): void {
-  const index = matches.findIndex(({ end }) => end === match.end);
-  if (index === -1) {
-    matches.push(match);
-  } else if (match.cost < matches[index].cost) {
-    matches[index] = match;
-  }
-}
-
-/** Orders matches by cost, charging the shorter one for the tokens that it leaves. */
-function compareMatches(first: Match<unknown>, second: Match<unknown>): number {
-  return first.cost - second.cost + (second.end - first.end) * COSTS.filler;
-}
-
-function getSkipCost(lattice: Lattice, start: number, reading: Reading): number | null {
-  return reading.type === 'comma' || reading.type === 'sentenceEnd'
-    ? COSTS.punctuationInClause
-    : getFillerCost(lattice, start, reading);
-}
-
-export function createChart(lattice: Lattice): Chart {
-  // For each token index, the indexes that skipping filler reaches.
-  const skips: Match<null>[][] = [];
-  for (let start = lattice.length - 1; start >= 0; start -= 1) {
-    skips[start] = [{ end: start, cost: 0, value: null }];
-    for (const reading of lattice[start]) {
-      const skipCost = getSkipCost(lattice, start, reading) ?? Infinity;
-      for (const { end, cost } of skips[reading.end] ?? NO_MATCHES) {
-        if (skipCost + cost <= MAX_SKIP_COST) {
-          addMatch(skips[start], { end, cost: skipCost + cost, value: null });
-        }
-      }
-    }
-  }
-
-  const terminals = skips.map((reachable) => {
-    const matchesByType = new Map<Terminal, Match<string>[]>();
-    for (const skip of reachable) {
-      for (const { type, end, cost, value } of lattice[skip.end]) {
-        const matches = matchesByType.get(type) ?? [];
-        addMatch(matches, { end, cost: skip.cost + cost, value });
-        matchesByType.set(type, matches);
-      }
-    }
-    return matchesByType;
-  });
-  return { terminals, matches: [] };
+function getTerminalRule(terminal: Terminal): Rule<string> {
+  const rule =
+    terminalRules.get(terminal) ??
+    createRule({
+      firstTerminals: [terminal],
+      isNullable: false,
+      findMatches: (chart, start) => chart[start].terminals.get(terminal) ?? NO_MATCHES,
+    });
+  terminalRules.set(terminal, rule);
+  return rule;
 }
 
 function toRule<Source extends Operand>(operand: Source): Rule<ValueOf<Source>> {
-  const rule: Rule<unknown> =
-    typeof operand === 'string'
-      ? (chart, start) => chart.terminals[start]?.get(operand) ?? NO_MATCHES
-      : operand;
-  return rule as Rule<ValueOf<Source>>;
+  return (typeof operand === 'string' ? getTerminalRule(operand) : operand) as Rule<
+    ValueOf<Source>
+  >;
 }
 
-/** Creates a memoized rule from `collectMatches`, which adds to `matches` with `addMatch`. */
-function createRule<Value>(
-  collectMatches: (chart: Chart, start: number, matches: Match<Value>[]) => void,
-): Rule<Value> {
-  const ruleId = ruleCount++;
-  return (chart, start) => {
-    const matchesByStart = (chart.matches[ruleId] ??= []) as Match<Value>[][];
-    if (!matchesByStart[start]) {
-      const matches: Match<Value>[] = [];
-      collectMatches(chart, start, matches);
-      if (matches.length > BEAM_WIDTH) {
-        matches.sort(compareMatches).splice(BEAM_WIDTH);
-      }
-      matchesByStart[start] = matches;
-    }
-    return matchesByStart[start];
-  };
+function isOperand(part: Part): part is Operand {
+  return typeof part === 'string' || 'findMatches' in part;
 }
+
+const emptyRule = createRule({
+  firstTerminals: [],
+  isNullable: true,
+  findMatches: (_, end) => [{ end, cost: 0, value: undefined }],
+});
 
 /** Matches any of `operands`. The earlier one wins a tie. */
 export function oneOf<Operands extends Operand[]>(
   ...operands: Operands
 ): Rule<ValueOf<Operands[number]>> {
   const rules = operands.map((operand) => toRule<Operands[number]>(operand));
-  return createRule((chart, start, matches) => {
-    for (const rule of rules) {
-      for (const match of rule(chart, start)) {
-        addMatch(matches, match);
+  return createRule({
+    firstTerminals: rules.flatMap((rule) => rule.firstTerminals),
+    isNullable: rules.some((rule) => rule.isNullable),
+    findMatches(chart, start) {
+      const matches: Match<ValueOf<Operands[number]>>[] = [];
+      for (const rule of rules) {
+        for (const match of matchRule(rule, chart, start)) {
+          addMatch(matches, match);
+        }
       }
-    }
+      return matches;
+    },
   });
 }
 
@@ -131,32 +66,54 @@ export function oneOf<Operands extends Operand[]>(
 export function optional<Operands extends Operand[]>(
   ...operands: Operands
 ): Rule<ValueOf<Operands[number]> | undefined> {
-  const matchNothing: Rule<undefined> = (_, end) => [{ end, cost: 0, value: undefined }];
-  return oneOf(...operands, matchNothing);
+  return oneOf(...operands, emptyRule);
 }
 
 /** Matches `parts` in order. The value holds the captured parts by name. */
 export function sequence<Parts extends Part[]>(...parts: Parts): Rule<Captures<Parts>> {
   const steps = parts.map((part) => {
-    const [name, operand] = typeof part === 'object' ? Object.entries(part)[0] : [null, part];
+    const [name, operand] = isOperand(part) ? [null, part] : Object.entries(part)[0];
     return { name, rule: toRule(operand) };
   });
-  return createRule((chart, start, matches) => {
-    let prefixes: Match<object>[] = [{ end: start, cost: 0, value: {} }];
-    for (const { name, rule } of steps) {
-      const extendedPrefixes: Match<object>[] = [];
-      for (const prefix of prefixes) {
-        for (const { end, cost, value } of rule(chart, prefix.end)) {
-          const captures = name ? { ...prefix.value, [name]: value } : prefix.value;
-          addMatch(extendedPrefixes, { end, cost: prefix.cost + cost, value: captures });
+  const firstRequiredIndex = steps.findIndex(({ rule }) => !rule.isNullable);
+  const isNullable = firstRequiredIndex === -1;
+  const firstSteps = isNullable ? steps : steps.slice(0, firstRequiredIndex + 1);
+
+  return createRule({
+    firstTerminals: firstSteps.flatMap(({ rule }) => rule.firstTerminals),
+    isNullable,
+    findMatches(chart, start) {
+      let prefixes: Match<object>[] = [{ end: start, cost: 0, value: {} }];
+      for (const { name, rule } of steps) {
+        const extendedPrefixes: Match<object>[] = [];
+        for (const prefix of prefixes) {
+          for (const { end, cost, value } of matchRule(rule, chart, prefix.end)) {
+            const captures = name ? { ...prefix.value, [name]: value } : prefix.value;
+            addMatch(extendedPrefixes, { end, cost: prefix.cost + cost, value: captures });
+          }
         }
+        if (extendedPrefixes.length === 0) {
+          return NO_MATCHES;
+        }
+        prefixes = extendedPrefixes;
       }
-      if (extendedPrefixes.length === 0) {
-        return;
-      }
-      prefixes = extendedPrefixes;
-    }
-    matches.push(...(prefixes as Match<Captures<Parts>>[]));
+      return prefixes as Match<Captures<Parts>>[];
+    },
+  });
+}
+
+/** Creates a rule from the matches of `rule` that `convertMatch` does not reject with `null`. */
+function deriveRule<Source, Value>(
+  rule: Rule<Source>,
+  convertMatch: (match: Match<Source>) => Match<Value> | null,
+): Rule<Value> {
+  return createRule({
+    firstTerminals: rule.firstTerminals,
+    isNullable: rule.isNullable,
+    findMatches: (chart, start) =>
+      matchRule(rule, chart, start)
+        .map(convertMatch)
+        .filter((match) => match !== null),
   });
 }
 
@@ -165,14 +122,9 @@ export function map<Source extends Operand, Value>(
   operand: Source,
   convertValue: (value: ValueOf<Source>) => Value | null,
 ): Rule<Value> {
-  const rule = toRule(operand);
-  return createRule((chart, start, matches) => {
-    for (const { end, cost, value } of rule(chart, start)) {
-      const convertedValue = convertValue(value);
-      if (convertedValue !== null) {
-        matches.push({ end, cost, value: convertedValue });
-      }
-    }
+  return deriveRule(toRule(operand), ({ end, cost, value }) => {
+    const convertedValue = convertValue(value);
+    return convertedValue === null ? null : { end, cost, value: convertedValue };
   });
 }
 
@@ -181,25 +133,29 @@ export function penalize<Source extends Operand>(
   operand: Source,
   penalty: number | ((value: ValueOf<Source>) => number),
 ): Rule<ValueOf<Source>> {
-  const rule = toRule(operand);
-  return createRule((chart, start, matches) => {
-    for (const { end, cost, value } of rule(chart, start)) {
-      const extraCost = typeof penalty === 'number' ? penalty : penalty(value);
-      matches.push({ end, cost: cost + extraCost, value });
-    }
-  });
+  return deriveRule(toRule(operand), ({ end, cost, value }) => ({
+    end,
+    cost: cost + (typeof penalty === 'number' ? penalty : penalty(value)),
+    value,
+  }));
 }
 
 /** Matches `operand`, which must consume a token, one or more times. */
 export function repeat<Source extends Operand>(operand: Source): Rule<ValueOf<Source>[]> {
   const rule = toRule(operand);
-  const repetition: Rule<ValueOf<Source>[]> = createRule((chart, start, matches) => {
-    for (const head of rule(chart, start)) {
-      addMatch(matches, { end: head.end, cost: head.cost, value: [head.value] });
-      for (const { end, cost, value } of repetition(chart, head.end)) {
-        addMatch(matches, { end, cost: head.cost + cost, value: [head.value, ...value] });
+  const repetition: Rule<ValueOf<Source>[]> = createRule({
+    firstTerminals: rule.firstTerminals,
+    isNullable: false,
+    findMatches(chart, start) {
+      const matches: Match<ValueOf<Source>[]>[] = [];
+      for (const head of matchRule(rule, chart, start)) {
+        addMatch(matches, { end: head.end, cost: head.cost, value: [head.value] });
+        for (const { end, cost, value } of matchRule(repetition, chart, head.end)) {
+          addMatch(matches, { end, cost: head.cost + cost, value: [head.value, ...value] });
+        }
       }
-    }
+      return matches;
+    },
   });
   return repetition;
 }

@@ -2,7 +2,7 @@ import { MAX_WORD_LENGTH, MIN_WORD_LENGTH } from '@word-finder/engine/rules';
 import type { WordFilter } from '@word-finder/engine/search';
 
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, sequence, type Rule } from './combinators';
+import { map, oneOf, optional, penalize, sequence } from './combinators';
 import { createSubstringFeature, type Feature } from './feature';
 import { letterClass, letterNoun } from './letters';
 import {
@@ -14,6 +14,7 @@ import {
   quantity,
   type Quantity,
 } from './quantities';
+import type { Rule } from './rule';
 
 /** Limits the alternatives that "three vowels in a row" expands to. */
 const MAX_RUN_ALTERNATIVE_COUNT = 729;
@@ -23,7 +24,7 @@ function invertCounts(counts: number[]): number[] {
 }
 
 export function requireLength(counts: number[]): WordFilter[] | null {
-  const lengths = counts.filter((count) => count >= MIN_WORD_LENGTH);
+  const lengths = counts.filter((count) => count >= MIN_WORD_LENGTH && count <= MAX_WORD_LENGTH);
   return lengths.length > 0 ? [{ type: 'length', lengths }] : null;
 }
 

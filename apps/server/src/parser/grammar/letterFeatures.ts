@@ -2,9 +2,10 @@ import type { WordFilter } from '@word-finder/engine/search';
 
 import { removeDuplicateLetters, removeLetters } from '../constraint';
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, sequence, type Rule } from './combinators';
+import { map, oneOf, optional, penalize, sequence } from './combinators';
 import { createSubstringFeature, type Feature } from './feature';
-import { isDisjunction, letterList, negation, type LetterList } from './letters';
+import { classNoun, isDisjunction, letterList, negation, type LetterList } from './letters';
+import type { Rule } from './rule';
 
 const BASIC_VOWELS = 'AEIOU';
 /** Sequences that, after "without", are meant as a whole. Any other is a list of letters. */
@@ -45,20 +46,22 @@ const conjunctiveLetters = map(letterList, (list) =>
   isDisjunction(list) ? null : list.groups.join(''),
 );
 
+const severalLetters = map(conjunctiveLetters, (letters) => (letters.length > 1 ? letters : null));
+
 /** "s and t together", "the sequence o u g h". */
 const adjacentLetters = map(
   oneOf(
-    sequence({ letters: conjunctiveLetters }, 'adjacent', optional('inOrder')),
+    sequence({ letters: severalLetters }, 'adjacent', optional('inOrder')),
     sequence(optional('article'), optional('letter', 'letters'), oneOf('sequence', 'adjacent'), {
-      letters: conjunctiveLetters,
+      letters: severalLetters,
     }),
   ),
-  ({ letters }) => (letters.length > 1 ? createSubstringFeature([letters]) : null),
+  ({ letters }) => createSubstringFeature([letters]),
 );
 
 /** "a, b and c in that order". */
 const orderedLetters = map(
-  sequence({ letters: conjunctiveLetters }, 'inOrder'),
+  sequence({ letters: severalLetters }, 'inOrder'),
   ({ letters }): Feature => ({
     present: [{ type: 'pattern', pattern: `*${[...letters].join('*')}*` }],
     absent: null,
@@ -88,7 +91,6 @@ const successor = map(
   },
 );
 
-const classNoun = oneOf('vowel', 'consonant');
 const onlyClass = oneOf(
   sequence('only', optional('article'), { letters: classNoun }),
   sequence({ letters: classNoun }, 'only'),
@@ -98,7 +100,9 @@ const bareClass = sequence({ letters: classNoun });
 /** "y as the only vowel", "the only vowel is a", "no vowels except e". */
 const soleClassMembers = map(
   oneOf(
-    sequence({ list: letterList }, { letterClass: onlyClass }),
+    sequence({ list: letterList }, oneOf('at', 'be'), optional('article'), {
+      letterClass: onlyClass,
+    }),
     sequence({ letterClass: onlyClass }, optional('be'), { list: letterList }),
     sequence(
       'only',

@@ -1,6 +1,7 @@
 import { removeDuplicateLetters, removeLetters } from '../constraint';
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, repeat, sequence, type Rule } from './combinators';
+import { map, oneOf, optional, penalize, repeat, sequence } from './combinators';
+import type { Rule } from './rule';
 
 type Connective = 'comma' | 'and' | 'or' | 'nor';
 
@@ -14,6 +15,8 @@ export interface LetterList {
   /** Whether the word "letters" introduces the list. */
   hasLettersNoun: boolean;
 }
+
+export const classNoun = oneOf('vowel', 'consonant');
 
 const spelledGroup = map('spelledLetters', (letters) => ({ letters, isSequence: false }));
 const joinedGroup = map('joinedLetters', (letters) => ({ letters, isSequence: true }));
@@ -33,16 +36,15 @@ const redundantlyDoubledGroup = map(sequence('double', { group: joinedGroup }), 
   /^(.)\1$/.test(group.letters) ? group : null,
 );
 
-/** After an article, even an ambiguous name is a letter: "la be". */
-const namedGroup = map(
-  penalize(sequence(oneOf('article', 'letter'), { letter: 'letterName' }), COSTS.ambiguousLetter),
-  ({ letter }) => ({ letters: letter, isSequence: false }),
-);
+const group = oneOf(doubledGroup, redundantlyDoubledGroup, spelledGroup, joinedGroup);
+const memberNoun = oneOf('letter', 'sequence', penalize(classNoun, COSTS.ambiguousLetter));
 
-const member = sequence(
-  optional('article'),
-  optional('letter', 'sequence', penalize(oneOf('vowel', 'consonant'), COSTS.ambiguousLetter)),
-  { group: oneOf(doubledGroup, redundantlyDoubledGroup, spelledGroup, joinedGroup, namedGroup) },
+const member = oneOf(
+  sequence({ group }),
+  sequence(optional('article'), memberNoun, { group }),
+  sequence('article', {
+    group: penalize(group, ({ isSequence }) => (isSequence ? COSTS.ambiguousLetter : 0)),
+  }),
 );
 
 export const conjunction: Rule<Connective> = oneOf(
@@ -65,6 +67,12 @@ const memberSeparator = oneOf(
 );
 
 const members = sequence(
+  {
+    quantifier: optional(
+      map('anyOf', () => 'any'),
+      sequence('all', 'of'),
+    ),
+  },
   { noun: optional(sequence(optional('article'), 'letters')) },
   { first: member },
   { rest: optional(repeat(sequence({ separator: memberSeparator }, { member }))) },
@@ -82,49 +90,57 @@ const regularMembers = penalize(members, ({ first, rest = [] }) => {
 });
 
 /** "q", "an x", "the letters a, b and c", "ing or ed", "double l". */
-export const letterList: Rule<LetterList> = map(regularMembers, ({ noun, first, rest = [] }) => {
-  const groups = [first.group, ...rest.map(({ member }) => member.group)];
-  return {
+export const letterList: Rule<LetterList> = map(regularMembers, (match): LetterList => {
+  const { quantifier, noun, first, rest = [] } = match;
+  const groups = [first.group, ...rest.map((item) => item.member.group)];
+  const list: LetterList = {
     groups: groups.map(({ letters }) => letters),
     connective: rest.findLast(({ separator }) => separator !== 'comma')?.separator ?? 'comma',
     hasSequence: groups.some(({ isSequence }) => isSequence),
     hasLettersNoun: noun !== undefined,
   };
+  if (quantifier !== 'any') {
+    return list;
+  }
+  return list.hasSequence && rest.length > 0
+    ? { ...list, connective: 'or' }
+    : { ...list, connective: 'or', groups: [...list.groups.join('')], hasSequence: false };
 });
 
 export function isDisjunction({ connective }: Pick<LetterList, 'connective'>): boolean {
   return connective === 'or' || connective === 'nor';
 }
 
-const classAdjustment = oneOf(
-  map(sequence(oneOf('not', 'without'), 'counting', { list: letterList }), ({ list }) => ({
-    list,
-    isCounted: false,
-  })),
-  map(sequence('counting', { list: letterList }), ({ list }) => ({ list, isCounted: true })),
+const letterY = sequence(
+  optional('article'),
+  map('singleLetter', (letter) => letter === 'Y' || null),
+);
+
+/** "not counting y", "y counts". The value is whether Y belongs to the class. */
+const isYCounted: Rule<boolean> = oneOf(
+  map(oneOf(sequence('counting', letterY), sequence(letterY, 'counting')), () => true),
   map(
-    sequence({ list: letterList }, { before: optional('not') }, 'counting', {
-      after: optional('not'),
-    }),
-    ({ list, before, after }) => ({ list, isCounted: (before ?? after) === undefined }),
+    oneOf(
+      sequence(oneOf('not', 'without'), 'counting', letterY),
+      sequence(letterY, 'not', 'counting'),
+      sequence(letterY, 'counting', 'not'),
+    ),
+    () => false,
   ),
 );
 
 /** "vowels", "consonants", "vowels not counting y". The value is the letters of the class. */
 export const letterClass: Rule<string> = oneOf(
-  'vowel',
-  'consonant',
+  classNoun,
   map(
     sequence(
-      { letters: oneOf('vowel', 'consonant') },
+      { letters: classNoun },
       optional('comma'),
-      { adjustment: classAdjustment },
-      optional(sequence(optional('article'), oneOf('vowel', 'consonant'))),
+      { isCounted: isYCounted },
+      optional(sequence(optional('article'), classNoun)),
     ),
-    ({ letters, adjustment: { list, isCounted } }) =>
-      isCounted
-        ? removeDuplicateLetters(letters + list.groups.join(''))
-        : removeLetters(letters, list.groups.join('')) || null,
+    ({ letters, isCounted }) =>
+      isCounted ? removeDuplicateLetters(`${letters}Y`) : removeLetters(letters, 'Y'),
   ),
 );
 

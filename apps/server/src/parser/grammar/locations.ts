@@ -1,7 +1,8 @@
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, repeat, sequence, type Rule } from './combinators';
+import { map, oneOf, optional, penalize, repeat, sequence } from './combinators';
 import { isDisjunction, letterNoun, listSeparator } from './letters';
 import { cardinal } from './quantities';
+import type { Rule } from './rule';
 
 /** A letter index, negative from the end of the word, or the middle of the word. */
 export type Location = number | 'middle';

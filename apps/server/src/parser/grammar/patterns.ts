@@ -1,7 +1,8 @@
 import type { Constraint } from '../constraint';
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, repeat, sequence, type Rule } from './combinators';
+import { map, oneOf, optional, penalize, repeat, sequence } from './combinators';
 import { cardinal } from './quantities';
+import type { Rule } from './rule';
 
 const MIN_SPACED_PATTERN_LENGTH = 3;
 const MAX_JOINED_CELL_LENGTH = 4;
@@ -25,9 +26,7 @@ const spacedPattern = map(
   sequence(
     { first: cell },
     {
-      rest: repeat(
-        sequence(optional(penalize('comma', COSTS.punctuation), 'followedBy'), { cell }),
-      ),
+      rest: repeat(sequence(optional(penalize('comma', COSTS.listComma), 'followedBy'), { cell })),
     },
   ),
   ({ first, rest }) => {
@@ -37,10 +36,7 @@ const spacedPattern = map(
 );
 
 /** The value has `?` for one letter and `*` as typed. */
-export const pattern: Rule<string> = oneOf(
-  'typedPattern',
-  penalize(spacedPattern, COSTS.uncommonForm),
-);
+export const pattern: Rule<string> = oneOf('typedPattern', penalize(spacedPattern, COSTS.rareForm));
 
 /** After "matching", a final question mark is a wildcard. */
 const patternWithFinalWildcard = map(
@@ -48,12 +44,15 @@ const patternWithFinalWildcard = map(
   ({ letters, blanks }) => ({ text: letters + '?'.repeat(blanks.length) }),
 );
 
+/** Players list the blanks of a rack last: "I have aeinst?" is a rack, and "I have s?a?e" is not. */
+export function isRackLike(cells: string): boolean {
+  return /^\p{L}+[?#]{1,2}$/u.test(cells);
+}
+
 const wholeWordPattern = map(
   oneOf(
-    sequence(optional('with', 'have', 'possess'), optional('pattern'), {
-      text: 'typedPattern',
-    }),
-    sequence(optional(sequence(optional('with'), 'pattern')), { text: pattern }),
+    sequence(optional('with', 'have'), optional('pattern'), { text: pattern }),
+    sequence('possess', { text: map(pattern, (text) => (isRackLike(text) ? null : text)) }),
     sequence('pattern', { text: 'wildcard' }),
     patternWithFinalWildcard,
   ),

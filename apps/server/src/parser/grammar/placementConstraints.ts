@@ -12,6 +12,9 @@ export type Subject =
   | { type: 'doubleLetter' }
   | { type: 'sameLetter' };
 
+/** A longer word before a position is prose: "the movie starts at 8". */
+const MAX_INNER_SEQUENCE_LENGTH = 3;
+
 function isEdge(location: Location): boolean {
   return location === FIRST_INDEX || location === LAST_INDEX;
 }
@@ -51,7 +54,7 @@ function placeAlternatives(
   if (alternatives.every((alternative) => alternative.length === 1)) {
     return placeLetterSets([alternatives.join('')], location, isNegated);
   }
-  return alternatives.length === 1
+  return alternatives.length === 1 && alternatives[0].length <= MAX_INNER_SEQUENCE_LENGTH
     ? placeLetterSets([...alternatives[0]], location, isNegated)
     : null;
 }

@@ -2,13 +2,14 @@ import { MAX_WORD_LENGTH } from '@word-finder/engine/rules';
 
 import { concatAll, removeLetters, type Color, type Constraint } from '../constraint';
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, repeat, sequence, type Rule } from './combinators';
+import { map, oneOf, optional, penalize, repeat, sequence } from './combinators';
 import { letterClass, letterList, letterNoun, negation } from './letters';
 import { locationList, type LocationList } from './locations';
 import { pattern } from './patterns';
 import { placeElsewhere, placeSubject, type Subject } from './placementConstraints';
 import { color } from './puzzles';
 import { cardinal } from './quantities';
+import type { Rule } from './rule';
 import { doubleLetterNoun, equalLetterPair } from './shapeFeatures';
 
 /** In "with e and a in the middle", the location applies to the last member only. */
@@ -41,6 +42,13 @@ const classSubject = map(
   },
 );
 
+/** "two e's". */
+const repeatedLetterSubject = map(
+  sequence({ count: cardinal }, { letter: oneOf('singleLetter', 'pluralLetter') }),
+  ({ count, letter }): Subject | null =>
+    count > 1 && count <= MAX_WORD_LENGTH ? { type: 'class', letters: letter, count } : null,
+);
+
 const doubleLetterSubject = map(
   sequence(optional('article'), oneOf(doubleLetterNoun, equalLetterPair)),
   (): Subject => ({ type: 'doubleLetter' }),
@@ -53,6 +61,7 @@ const sameLetterSubject = map(
 
 const subject: Rule<Subject> = oneOf(
   classSubject,
+  repeatedLetterSubject,
   doubleLetterSubject,
   sameLetterSubject,
   listSubject,
@@ -140,28 +149,42 @@ const affixWithException = map(
 
 const trailingTarget = penalize(locationList, ({ isVerb }) => (isVerb ? COSTS.uncommonForm : 0));
 
+const subjectThenLocation = sequence(
+  { introduction },
+  { preposition: optional(sequence('verbFinalOrder', 'at')) },
+  { leadingColor: optional(color) },
+  { subject },
+  { middleColor: trailingColor },
+  optional('be'),
+  { isNegated: negation },
+  optional('be'),
+  { target: trailingTarget },
+  { trailingColor: penalize(trailingColor, (value) => (value ? COSTS.ambiguousLetter : 0)) },
+);
+
+/** Without a preposition, the word before the verb of "animals starting with z" is no prefix. */
+const plausibleSubjectThenLocation = penalize(subjectThenLocation, (match) => {
+  const isBareSequence =
+    !match.introduction &&
+    !match.preposition &&
+    match.subject.type === 'list' &&
+    match.subject.list.hasSequence;
+  if (!isBareSequence) {
+    return 0;
+  }
+  return match.target.isVerb ? COSTS.sequenceInProse : COSTS.rareForm;
+});
+
 /** "with a in the middle", "die nicht mit S anfangen", "yellow r in position 3". */
-const subjectFirst = map(
-  sequence(
-    { introduction },
-    { leadingColor: optional(color) },
-    { subject },
-    { middleColor: trailingColor },
-    optional('be'),
-    { isNegated: negation },
-    optional('be'),
-    { target: trailingTarget },
-    { trailingColor: penalize(trailingColor, (value) => (value ? COSTS.ambiguousLetter : 0)) },
-  ),
-  (match) =>
-    match.isNegated && match.introduction === 'present' && !match.target.isVerb
-      ? placeElsewhere(match.subject, match.target)
-      : placeColored(
-          match.subject,
-          match.target,
-          match.isNegated || match.introduction === 'absent',
-          match.leadingColor ?? match.middleColor ?? match.trailingColor,
-        ),
+const subjectFirst = map(plausibleSubjectThenLocation, (match) =>
+  match.isNegated && match.introduction === 'present' && !match.target.isVerb
+    ? placeElsewhere(match.subject, match.target)
+    : placeColored(
+        match.subject,
+        match.target,
+        match.isNegated || match.introduction === 'absent',
+        match.leadingColor ?? match.middleColor ?? match.trailingColor,
+      ),
 );
 
 const excludedTarget = oneOf(

@@ -1,9 +1,10 @@
 import { concatAll, type Constraint } from '../constraint';
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, repeat, sequence, type Rule } from './combinators';
+import { map, oneOf, optional, penalize, repeat, sequence } from './combinators';
 import { classFeature, countFeature } from './countFeatures';
 import { listFeature, qualifiedLetterFeature } from './letterFeatures';
-import { negation } from './letters';
+import { classNoun, negation } from './letters';
+import type { Rule } from './rule';
 import { shapeFeature } from './shapeFeatures';
 
 /** These features form a clause without a verb or a preposition. */
@@ -11,13 +12,14 @@ const standaloneFeature = oneOf(countFeature, shapeFeature, qualifiedLetterFeatu
 const feature = oneOf(standaloneFeature, classFeature, listFeature);
 
 const verb = oneOf('contain', 'have', 'use');
+const finalVerb = sequence('verbFinalOrder', verb);
 const possession = oneOf('with', verb);
 const denial = oneOf('not', penalize('nor', COSTS.ambiguousLetter));
 
 /** "with q", "of 5 letters", "containing a double letter". */
 const present = map(
   oneOf(
-    sequence(possession, { feature }, optional('anywhere')),
+    sequence(possession, { feature }, optional(penalize('anywhere', COSTS.punctuation))),
     sequence(optional('of', 'at', 'from'), { feature: standaloneFeature }),
     sequence(optional('letter', 'letters'), 'required', { feature }),
   ),
@@ -31,7 +33,7 @@ const absent = map(
       sequence(
         optional('letter', 'letters'),
         oneOf('without', 'except'),
-        optional(verb),
+        optional('contain', 'use'),
         optional(denial),
       ),
       sequence(optional(possession), denial),
@@ -40,7 +42,7 @@ const absent = map(
     optional('of'),
     { feature },
     { rest: optional(repeat(sequence('or', { feature }))) },
-    optional('anywhere', penalize(verb, COSTS.ambiguousLetter)),
+    optional(penalize(oneOf(finalVerb, 'anywhere'), COSTS.punctuation)),
   ),
   (match) => concatAll([match, ...(match.rest ?? [])].map((item) => item.feature.absent)),
 );
@@ -51,7 +53,7 @@ const verbFinal = map(
     { feature },
     optional('be'),
     { isNegated: negation },
-    oneOf(verb, 'required', 'anywhere'),
+    oneOf(finalVerb, sequence('be', 'use'), 'required', 'anywhere'),
   ),
   (match) => (match.isNegated ? match.feature.absent : match.feature.present),
 );
@@ -64,6 +66,12 @@ const trailingDenial = map(
     sequence(optional('letter', 'letters'), 'excluded', { feature: listFeature }),
   ),
   (match) => match.feature.absent,
+);
+
+/** "no other vowels". */
+const noOtherClassMembers = map(
+  sequence(optional(possession), oneOf('not', 'without'), 'remainder', { letters: classNoun }),
+  ({ letters }): Constraint[] => [{ type: 'excludesUnconfirmed', letters }],
 );
 
 /** "4 letters or 6 letters". `mergeFilters` unites disjoint lengths. */
@@ -79,5 +87,6 @@ export const presenceClause: Rule<Constraint[]> = oneOf(
   absent,
   penalize(verbFinal, COSTS.ambiguousLetter),
   trailingDenial,
+  noOtherClassMembers,
   lengthChoice,
 );

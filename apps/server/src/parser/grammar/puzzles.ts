@@ -1,7 +1,8 @@
 import type { Color, Constraint, Mode } from '../constraint';
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, sequence, type Rule } from './combinators';
+import { map, oneOf, optional, penalize, sequence } from './combinators';
 import { letterList, letterNoun } from './letters';
+import type { Rule } from './rule';
 
 const KEYWORD_MODES = [
   'make',
@@ -47,7 +48,9 @@ const guess = map(sequence('guess', { word: 'joinedLetters' }), ({ word }): Cons
 ]);
 
 const modeKeyword = oneOf(
-  ...KEYWORD_MODES.map((mode) => map(mode, (): Constraint[] => [{ type: 'mode', mode }])),
+  ...KEYWORD_MODES.map((mode) =>
+    map(sequence(optional(letterNoun), mode), (): Constraint[] => [{ type: 'mode', mode }]),
+  ),
 );
 
 /** A clause that names a kind of puzzle or reports its feedback. */

@@ -1,8 +1,9 @@
 import { MAX_WORD_LENGTH } from '@word-finder/engine/rules';
 
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, repeat, sequence, type Rule } from './combinators';
+import { map, oneOf, optional, penalize, repeat, sequence } from './combinators';
 import { letterNoun, listSeparator } from './letters';
+import type { Rule } from './rule';
 
 export interface Quantity {
   /** The permitted counts up to `MAX_WORD_LENGTH`, ascending. */
@@ -58,8 +59,11 @@ const exactCount = map(
   oneOf(
     sequence(oneOf('exactly', 'only'), { value: cardinal }),
     sequence({ value: cardinal }, 'only'),
-    sequence(oneOf('exactly', 'only'), { value: map('article', () => 1) }),
-    sequence({ value: map('article', () => 1) }, 'only'),
+    penalize(sequence({ value: map('article', () => 1) }, 'only'), COSTS.ambiguousLetter),
+    penalize(
+      sequence(oneOf('exactly', 'only'), { value: map('article', () => 1) }),
+      COSTS.bareLetters,
+    ),
   ),
   ({ value }) => createQuantity((count) => count === value),
 );

@@ -1,39 +1,58 @@
-import { BLANK } from '@word-finder/engine/rules';
+import { BLANK, RACK_SIZE } from '@word-finder/engine/rules';
 
-import type { Constraint } from '../constraint';
+import { concatAll, type Constraint } from '../constraint';
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, repeat, sequence, type Rule } from './combinators';
+import { map, oneOf, optional, penalize, repeat, sequence } from './combinators';
+import { requireLength } from './countFeatures';
 import { requireLetters } from './letterFeatures';
 import { isDisjunction, letterList, letterNoun, type LetterList } from './letters';
+import { isRackLike } from './patterns';
 import { cardinal } from './quantities';
+import type { Rule } from './rule';
 
 /** How many letters make a list a rack, instead of required letters, after each introduction. */
 const MIN_RACK_SIZES = { rack: 2, use: 4, withLettersNoun: 5, with: 6, withSequence: 7 };
 
-/** A list of tiles with a blank among them: "qu#te", "q u blank t e". */
-const listWithBlanks: Rule<LetterList> = map(
-  sequence(optional(sequence(optional('article'), 'letters')), {
-    items: repeat(
-      sequence(optional(penalize('comma', COSTS.listComma)), {
-        tiles: oneOf(
-          'singleLetter',
-          'typedRack',
-          'joinedLetters',
-          map('blank', () => BLANK),
-        ),
-      }),
-    ),
-  }),
-  ({ items }) => {
-    const groups = items.map(({ tiles }) => tiles);
-    const tiles = groups.join('');
-    return tiles.includes(BLANK) && /\p{L}/u.test(tiles)
-      ? { groups, connective: 'comma', hasSequence: false, hasLettersNoun: true }
-      : null;
-  },
+const tile = oneOf(
+  'singleLetter',
+  map('blank', () => BLANK),
 );
 
-const tileList = oneOf(letterList, listWithBlanks);
+/** "two e's", "2 blanks". */
+const countedTiles = map(
+  sequence({ count: cardinal }, { symbol: oneOf(tile, 'pluralLetter') }),
+  ({ count, symbol }) =>
+    count > 1 && count <= RACK_SIZE ? { tiles: symbol.repeat(count), isCounted: true } : null,
+);
+
+const uncountedTiles = map(oneOf(tile, 'typedRack', 'joinedLetters'), (tiles) => ({
+  tiles,
+  isCounted: false,
+}));
+
+const tileGroup = map(
+  oneOf(
+    sequence({ group: oneOf(countedTiles, uncountedTiles) }),
+    penalize(
+      sequence(oneOf('comma', sequence(optional('comma'), 'and')), optional('article'), {
+        group: oneOf(countedTiles, uncountedTiles),
+      }),
+      COSTS.tieBreaker,
+    ),
+  ),
+  ({ group }) => group,
+);
+
+/** A list of tiles that has a blank or a count: "qu#te", "q u blank t e", "two e's and an r". */
+const irregularTileList: Rule<LetterList> = map(repeat(tileGroup), (items) => {
+  const tiles = items.map((item) => item.tiles).join('');
+  const isIrregular = tiles.includes(BLANK) || items.some(({ isCounted }) => isCounted);
+  return isIrregular && /\p{L}/u.test(tiles)
+    ? { groups: [tiles], connective: 'comma', hasSequence: false, hasLettersNoun: true }
+    : null;
+});
+
+const tileList = oneOf(letterList, irregularTileList);
 
 function createCandidate(list: LetterList, minRackSize: number, blanks = ''): Constraint[] | null {
   const tiles = list.groups.join('') + blanks;
@@ -45,14 +64,26 @@ function createCandidate(list: LetterList, minRackSize: number, blanks = ''): Co
   return [{ type: 'rackCandidate', tiles, minRackSize, fallback }];
 }
 
-/** "these 7 letters", "the letters in the word". */
-const tileNoun = sequence(
-  optional('article'),
-  optional(cardinal),
-  oneOf('letters', 'rack'),
-  optional('at', 'of', 'from', 'be'),
-  optional(sequence(optional('article'), 'word')),
+const tileNoun = oneOf('letters', 'rack');
+
+/** "these 3 letters: a, b, c", "the letters in the word garden". Any other number is a length. */
+const namedTileList: Rule<LetterList> = map(
+  sequence(
+    optional('article'),
+    { count: optional(cardinal) },
+    tileNoun,
+    optional('at', 'of', 'from', 'be'),
+    optional(sequence(optional('article'), 'word')),
+    { list: tileList },
+  ),
+  ({ count, list }) => {
+    const tiles = list.groups.join('');
+    const isTileCount = count === undefined || (count === tiles.length && !tiles.includes(BLANK));
+    return isTileCount ? { ...list, hasLettersNoun: true } : null;
+  },
 );
+
+const anyTileList = oneOf(namedTileList, tileList);
 
 /** "my tiles are d o g s", "with the rack aeinst?". */
 const namedRack = map(
@@ -69,28 +100,32 @@ const namedRack = map(
 /** "from the letters in birthday", "a e r s t on my rack". */
 const sourceRack = map(
   oneOf(
-    sequence('from', optional(tileNoun), { list: tileList }),
+    sequence('from', { list: anyTileList }),
     sequence(optional('possess', 'with'), { list: tileList }, 'at', 'rack'),
   ),
   ({ list }) => createCandidate(list, MIN_RACK_SIZES.rack),
 );
 
 /** "I have q u t e", "using a, e, r and t". */
-const usedRack = map(
-  sequence(oneOf('possess', 'use'), optional(tileNoun), { list: tileList }),
-  ({ list }) => createCandidate(list, MIN_RACK_SIZES.use),
+const usedRack = map(sequence(oneOf('possess', 'use'), { list: anyTileList }), ({ list }) =>
+  createCandidate(list, MIN_RACK_SIZES.use),
 );
 
 /** "with the letters aelprst", "letters: a e r s t". */
-const nounRack = map(sequence(optional('with', 'have'), tileNoun, { list: tileList }), ({ list }) =>
-  createCandidate({ ...list, hasLettersNoun: true }, MIN_RACK_SIZES.withLettersNoun),
+const nounRack = map(sequence(optional('with', 'have'), { list: namedTileList }), ({ list }) =>
+  createCandidate(list, MIN_RACK_SIZES.withLettersNoun),
 );
 
 /** "with q", "with r e t a i n s", or only the letters. */
 const implicitRack = map(
   oneOf(
     sequence('with', { list: letterList }),
-    penalize(sequence('with', { list: listWithBlanks }), COSTS.ambiguousLetter),
+    sequence('with', {
+      list: penalize(irregularTileList, ({ groups }) =>
+        isRackLike(groups.join('')) ? COSTS.ambiguousLetter : COSTS.lastResort,
+      ),
+    }),
+    penalize(sequence({ list: irregularTileList }), COSTS.lastResort),
     penalize(
       sequence({ list: map(letterList, (list) => (list.hasSequence ? null : list)) }),
       COSTS.bareLetters,
@@ -103,8 +138,11 @@ const implicitRack = map(
 /** "make with qu?te", "aelprst, what can I make". */
 const madeRack = map(
   oneOf(
-    sequence('make', optional('word'), oneOf('with', 'of'), { list: tileList }),
-    penalize(sequence({ list: tileList }, optional('comma'), 'make'), COSTS.bareLetters),
+    sequence('make', optional('word'), oneOf('with', 'of'), { list: anyTileList }),
+    penalize(
+      sequence({ list: tileList }, optional('comma', 'sentenceEnd'), 'question', 'make'),
+      COSTS.bareLetters,
+    ),
   ),
   ({ list }): Constraint[] | null => {
     const candidate = createCandidate(list, MIN_RACK_SIZES.use);
@@ -115,9 +153,7 @@ const madeRack = map(
 /** "anagrams of listen", "nelsit unscrambled". */
 const anagram = map(
   oneOf(
-    sequence('anagram', optional('of', 'from', 'with', 'at'), optional(tileNoun), {
-      list: tileList,
-    }),
+    sequence('anagram', optional('of', 'from', 'with', 'at'), { list: anyTileList }),
     penalize(sequence({ list: tileList }, 'anagram'), COSTS.uncommonForm),
   ),
   ({ list }): Constraint[] | null => {
@@ -129,13 +165,27 @@ const anagram = map(
 /** "using all the letters", "with all 7 tiles", "using all of a e r s t". */
 const allTiles = map(
   oneOf(
-    sequence(optional('with', 'use', 'from'), 'all', tileNoun, { list: optional(tileList) }),
-    sequence('use', optional('pronoun'), 'all', optional(cardinal), { list: optional(tileList) }),
+    sequence(
+      optional('with', 'use', 'from'),
+      'all',
+      optional('article'),
+      { count: optional(cardinal) },
+      tileNoun,
+      { list: optional(tileList) },
+    ),
+    sequence(
+      'use',
+      optional('pronoun'),
+      'all',
+      { count: optional(cardinal) },
+      { list: optional(tileList) },
+    ),
   ),
-  ({ list }): Constraint[] | null => {
-    const candidate = list ? createCandidate(list, MIN_RACK_SIZES.use) : [];
-    return candidate && [...candidate, { type: 'mode', mode: 'allTiles' }];
-  },
+  ({ count, list }) =>
+    concatAll<Constraint>([
+      list ? createCandidate(list, MIN_RACK_SIZES.use) : [],
+      count === undefined ? [{ type: 'mode', mode: 'allTiles' }] : requireLength([count]),
+    ]),
 );
 
 /** "and two blanks". */

@@ -2,12 +2,14 @@ import type { Constraint } from '../constraint';
 import { COSTS } from '../costs';
 import { getFillerCost, type Lattice } from '../lattice/lattice';
 import type { Reading, Terminal } from '../lattice/reading';
-import { createChart, oneOf, optional, sequence, type Chart, type Match } from './combinators';
+import { createChart, type Chart, type Match } from './chart';
+import { oneOf, optional, penalize, sequence } from './combinators';
 import { patternClause } from './patterns';
 import { placementClause } from './placements';
 import { presenceClause } from './presence';
 import { puzzleClause } from './puzzles';
 import { rackClause } from './racks';
+import { matchRule } from './rule';
 
 /** The tokens from `start` up to the exclusive `end`, and their meaning. */
 export interface Segment {
@@ -41,7 +43,10 @@ const SEPARATOR_COSTS: Partial<Record<Terminal, number>> = {
   rack: COSTS.danglingPreposition,
 };
 
-const clause = oneOf(placementClause, patternClause, rackClause, presenceClause, puzzleClause);
+const clause = penalize(
+  oneOf(placementClause, patternClause, rackClause, presenceClause, puzzleClause),
+  COSTS.clause,
+);
 
 /** Consumes the object of "rhymes with", so that it is not read as required letters. */
 const unsupportedClause = sequence('unsupported', optional('with'), optional('joinedLetters'));
@@ -57,12 +62,12 @@ function listMatches(
   start: number,
 ): Match<Segment['constraints']>[] {
   return [
-    ...clause(chart, start),
+    ...matchRule(clause, chart, start),
     ...lattice[start].flatMap((reading) => {
       const cost = getSeparatorCost(lattice, start, reading);
       return cost === null ? [] : [{ end: reading.end, cost, value: [] }];
     }),
-    ...unsupportedClause(chart, start).map(({ end, cost }) => ({
+    ...matchRule(unsupportedClause, chart, start).map(({ end, cost }) => ({
       end,
       cost: cost + COSTS.unsupportedClause,
       value: null,

@@ -2,11 +2,12 @@ import type { WordShape } from '@word-finder/engine/search';
 
 import { concatAll } from '../constraint';
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, sequence, type Rule } from './combinators';
+import { map, oneOf, optional, penalize, sequence } from './combinators';
 import { requireLength } from './countFeatures';
 import { createSubstringFeature, negateFeature, type Feature } from './feature';
-import { letterNoun } from './letters';
+import { classNoun, letterNoun } from './letters';
 import { cardinal, quantity } from './quantities';
+import type { Rule } from './rule';
 
 function createShapeFeature(shape: WordShape): Feature {
   return {
@@ -52,7 +53,19 @@ const doubleLetter = map(
   () => createShapeFeature('doubleLetter'),
 );
 
-const classNoun = oneOf('vowel', 'consonant');
+/** "no repeated vowels". */
+const repeatedClassMember = map(
+  oneOf(sequence('repeated', { letters: classNoun }), sequence({ letters: classNoun }, 'repeated')),
+  ({ letters }): Feature => ({
+    present: null,
+    absent: [...letters].map((letter) => ({
+      type: 'letterCount',
+      letters: letter,
+      minCount: 0,
+      maxCount: 1,
+    })),
+  }),
+);
 
 /** "a double vowel". */
 const doubleClassMember = map(
@@ -102,6 +115,7 @@ export const shapeFeature: Rule<Feature> = map(
       feature: oneOf(
         doubleLetter,
         doubleClassMember,
+        repeatedClassMember,
         map(repeatedLetterNoun, () => REPEATED_LETTER),
         noRepeatedLetter,
         distinctLetterCount,

@@ -22,8 +22,13 @@ function getJoinedLettersCost(sentence: Sentence, keywords: Reading[][], index: 
   const precedesUnknownWord =
     next?.kind === 'word' && next.key.length >= MAX_AFFIX_LENGTH && !keywords[index + 1].length;
   const isProse = key.length >= MAX_AFFIX_LENGTH || hasReading(keywords[index], ['article', 'not']);
-  if (precedesUnknownWord && isProse) {
+  const joinsVerbs =
+    hasReading(keywords[index], ['and', 'or']) && hasReading(keywords[index - 1], ['start', 'end']);
+  if ((precedesUnknownWord && isProse) || joinsVerbs) {
     return COSTS.sequenceInProse;
+  }
+  if (key.length <= MAX_KEYWORD_AFFIX_LENGTH && hasReading(keywords[index], ['with'])) {
+    return COSTS.danglingPreposition;
   }
   if (getSenseTypes(vocabulary, key).some((type) => type !== 'letterName')) {
     return key.length > MAX_KEYWORD_AFFIX_LENGTH ? COSTS.keywordSequence : COSTS.unlikelySequence;
@@ -51,9 +56,13 @@ export function findJoinedLetterReadings(
   keywords: Reading[][],
   index: number,
 ): Reading[] {
-  const { text } = sentence.tokens[index];
+  const { kind, text } = sentence.tokens[index];
   const letters = foldLetters(text, sentence.language);
-  if (!letters || letters.length === 1) {
+  const isNoun =
+    kind === 'word' &&
+    text.length > MAX_AFFIX_LENGTH &&
+    hasReading(keywords[index - 1], ['article']);
+  if (!letters || letters.length === 1 || isNoun) {
     return [];
   }
 

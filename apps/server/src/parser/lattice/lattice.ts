@@ -1,6 +1,7 @@
 import { COSTS } from '../costs';
 import { findJoinedLetterReadings } from './joinedLetterReadings';
 import { findKeywordReadings } from './keywordReadings';
+import { pruneOneLetterWords } from './oneLetterWords';
 import { hasReading, type Reading, type Sentence, type Terminal } from './reading';
 import { findSpelledLetterReadings } from './spelledLetterReadings';
 import { findSymbolReadings } from './symbolReadings';
@@ -18,31 +19,27 @@ const FILLER_TYPES: Terminal[] = [
   'of',
   'word',
 ];
-/** These need a following word, so a final "a" or "e" is a letter. */
-const PROCLITIC_TYPES: Terminal[] = ['article', 'and', 'or', 'at', 'be', 'have', 'filler'];
 const MIN_FILLER_TYPO_LENGTH = 6;
 
-function isClauseFinal({ tokens }: Sentence, index: number): boolean {
-  return /^[,.;!?]?$/.test(tokens[index + 1]?.text ?? '');
-}
-
 export function buildLattice(sentence: Sentence): Lattice {
-  const keywords = findKeywordReadings(sentence).map((readings, index) =>
-    /^\p{L}$/u.test(sentence.tokens[index].text) && isClauseFinal(sentence, index)
-      ? readings.filter(({ type }) => !PROCLITIC_TYPES.includes(type))
-      : readings,
-  );
+  const keywords = pruneOneLetterWords(sentence.tokens, findKeywordReadings(sentence));
   const spelledLetters = findSpelledLetterReadings(sentence, keywords);
   const isQuestion = keywords.some((readings) => hasReading(readings, ['question']));
 
-  return keywords.map((readings, index) => [
-    ...readings,
-    ...spelledLetters[index],
-    ...findJoinedLetterReadings(sentence, keywords, index),
-    ...findSymbolReadings(sentence, index).filter(
-      ({ type, value }) => !(isQuestion && type === 'trailingBlank' && value.length === 1),
-    ),
-  ]);
+  return keywords.map((keywordReadings, index) => {
+    const readings = [
+      ...keywordReadings,
+      ...spelledLetters[index],
+      ...findJoinedLetterReadings(sentence, keywords, index),
+      ...findSymbolReadings(sentence, index).filter(
+        ({ type, value }) => !(isQuestion && type === 'trailingBlank' && value.length === 1),
+      ),
+    ];
+    if (sentence.vocabulary.hasVerbFinalClauses) {
+      readings.push({ type: 'verbFinalOrder', end: index, cost: 0, value: '' });
+    }
+    return readings;
+  });
 }
 
 /**

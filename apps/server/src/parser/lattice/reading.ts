@@ -11,6 +11,7 @@ import type { Token } from './tokenize';
  * - `joinedLetters`: two or more letters typed as one word.
  * - `typedPattern` and `typedRack`: the two readings of a word such as "ca?".
  * - `trailingBlank`: a question mark that is more likely punctuation than a blank.
+ * - `verbFinalOrder`: matches no token, and only in a language with verb-final clauses.
  */
 export type Terminal =
   | SenseType
@@ -25,7 +26,8 @@ export type Terminal =
   | 'wildcard'
   | 'trailingBlank'
   | 'comma'
-  | 'sentenceEnd';
+  | 'sentenceEnd'
+  | 'verbFinalOrder';
 
 /** One interpretation of the tokens from a start index up to the exclusive index `end`. */
 export interface Reading {

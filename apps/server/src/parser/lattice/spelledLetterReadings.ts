@@ -1,23 +1,21 @@
 import { COSTS } from '../costs';
 import { isEmphasized } from './joinedLetterReadings';
+import { getRunCost, type Letter } from './letterRunCost';
 import { foldLetters, hasReading, type Reading, type Sentence, type Terminal } from './reading';
 
-/** A typed letter or a letter name. */
-interface Letter {
-  value: string;
-  end: number;
-  /** The other meaning of the same word, if any. */
-  homograph: 'article' | 'conjunction' | 'keyword' | null;
-  /** `ambiguousName` is a name that is also a common letter sequence, such as "be". */
-  form: 'typed' | 'name' | 'ambiguousName';
-  isConjunctionBeforeVerb: boolean;
-}
-
 const CLAUSE_VERBS: Terminal[] = ['start', 'end', 'contain', 'have', 'not'];
+const QUANTITY_OPENERS: Terminal[] = [
+  'number',
+  'moreThan',
+  'lessThan',
+  'atLeast',
+  'atMost',
+  'between',
+  'exactly',
+  'length',
+];
+const MIN_EXAMPLE_LENGTH = 3;
 const MAX_RUN_LENGTH = 30;
-/** In a run of this length, a vowel is a letter even if it is also a word: "a e i o u". */
-const MIN_UNAMBIGUOUS_RUN_LENGTH = 4;
-const VOWEL_PATTERN = /[AEIOU]/;
 
 function getHomograph(readings: Reading[], end: number): Letter['homograph'] {
   const homographs = readings.filter(
@@ -32,11 +30,37 @@ function getHomograph(readings: Reading[], end: number): Letter['homograph'] {
   return homographs.length > 0 ? 'keyword' : null;
 }
 
+/** Returns the end of an example such as "as in boy" that starts at `start`, if there is one. */
+function findExampleEnd(
+  { tokens, language }: Sentence,
+  keywords: Reading[][],
+  start: number,
+  letter: string,
+): number | undefined {
+  const marker = keywords[start]?.find(
+    ({ type, end }) =>
+      type === 'exampleMarker' &&
+      tokens[end]?.text.length >= MIN_EXAMPLE_LENGTH &&
+      foldLetters(tokens[end].text, language)?.startsWith(letter) &&
+      !hasReading(keywords[end], QUANTITY_OPENERS),
+  );
+  return marker && marker.end + 1;
+}
+
+function getNameForm(sentence: Sentence, keywords: Reading[][], index: number): Letter['form'] {
+  const { text, key } = sentence.tokens[index];
+  const isAmbiguous = /^[a-z]{2}$/i.test(text) || sentence.vocabulary.ambiguousLetterNames.has(key);
+  const previousIndex = hasReading(keywords[index - 1], ['be']) ? index - 2 : index - 1;
+  return isAmbiguous && !hasReading(keywords[previousIndex], ['article', 'letter'])
+    ? 'ambiguousName'
+    : 'name';
+}
+
 function readLetter(sentence: Sentence, keywords: Reading[][], index: number): Letter | null {
-  const { tokens, vocabulary, language } = sentence;
-  const { text, key } = tokens[index];
+  const { text } = sentence.tokens[index];
   const name = keywords[index].findLast(({ type, cost }) => type === 'letterName' && cost === 0);
-  const value = name || text.length === 1 ? foldLetters(name?.value ?? text, language) : null;
+  const typedLetter = text.length === 1 ? foldLetters(text, sentence.language) : null;
+  const value = name?.value ?? (typedLetter?.length === 1 ? typedLetter : null);
   if (!value) {
     return null;
   }
@@ -44,93 +68,36 @@ function readLetter(sentence: Sentence, keywords: Reading[][], index: number): L
   const end = name?.end ?? index + 1;
   // A sentence starts with a capital, and the English pronoun is always one.
   const isCapital = index > 0 && text !== 'I' && isEmphasized(sentence, index);
-  if (isCapital && text.length > 1) {
+  const isPreposition =
+    hasReading(keywords[index], ['of']) &&
+    (sentence.tokens[end]?.kind === 'number' || hasReading(keywords[end], QUANTITY_OPENERS));
+  if (text.length > 1 && (isCapital || isPreposition)) {
     return null;
   }
-  const homograph = isCapital ? null : getHomograph(keywords[index], end);
-  const marker = keywords[end]?.find(
-    (reading) =>
-      reading.type === 'exampleMarker' &&
-      tokens[reading.end]?.text.length > 1 &&
-      foldLetters(tokens[reading.end].text, language)?.startsWith(value) &&
-      !hasReading(keywords[reading.end], ['number', 'moreThan', 'lessThan', 'length']),
-  );
-  if (marker) {
-    const form = 'typed';
-    return { value, end: marker.end + 1, homograph: null, form, isConjunctionBeforeVerb: false };
-  }
 
-  const isAmbiguous =
-    end === index + 1 && (/^[a-z]{2}$/i.test(text) || vocabulary.ambiguousLetterNames.has(key));
-  const nameForm = isAmbiguous ? 'ambiguousName' : 'name';
+  const exampleEnd = findExampleEnd(sentence, keywords, end, value);
+  if (exampleEnd || isCapital) {
+    return { value, end: exampleEnd ?? end, homograph: null, form: 'typed' };
+  }
+  const nameForm = end > index + 1 ? 'name' : getNameForm(sentence, keywords, index);
   return {
     value,
     end,
-    homograph,
+    homograph: getHomograph(keywords[index], end),
     form: name ? nameForm : 'typed',
     isConjunctionBeforeVerb:
-      !isCapital && hasReading(keywords[index], ['and']) && hasReading(keywords[end], CLAUSE_VERBS),
+      hasReading(keywords[index], ['and']) && hasReading(keywords[end], CLAUSE_VERBS),
   };
 }
 
-/** The "a" of "with a q" is an article, unlike that of "with a e" or "with a q u". */
-function isArticleOf(letter: Letter, run: Letter[]): boolean {
-  return (
-    letter.homograph === 'article' &&
-    run.length === 1 &&
-    !(letter.value === 'A' && VOWEL_PATTERN.test(run[0].value))
-  );
-}
-
-function getNameCost(run: Letter[], index: number): number {
-  const { form, homograph } = run[index];
-  if (run.length === 1 && form === 'ambiguousName') {
-    return (homograph ? COSTS.unlikelySequence : COSTS.sequence) + COSTS.ambiguousLetter;
-  }
-  const isAmongTypedLetters = run.length > 1 && (run[index - 1] ?? run[1]).form === 'typed';
-  return homograph && isAmongTypedLetters ? COSTS.unlikelyLetter : COSTS.ambiguousLetter;
-}
-
-/** Prices the reading of `run[index]` as a letter, given its neighbors. */
-function getLetterCost(run: Letter[], index: number): number {
-  const { value, form, homograph, isConjunctionBeforeVerb } = run[index];
-  const isLast = index === run.length - 1;
-  if (isConjunctionBeforeVerb) {
-    return COSTS.conjunctionBeforeVerb;
-  }
-  if (form !== 'typed') {
-    return getNameCost(run, index);
-  }
-  if (!homograph) {
-    return 0;
-  }
-  // Portuguese "o r e o s" is "the R and the S".
-  const followsConjunction = run[index - 1]?.homograph === 'conjunction';
-  if (followsConjunction && homograph === 'article' && run[0].homograph === 'article') {
-    return COSTS.rareForm;
-  }
-  if (run.length >= MIN_UNAMBIGUOUS_RUN_LENGTH && !isLast) {
-    return VOWEL_PATTERN.test(value) ? 0 : COSTS.uncommonForm;
-  }
-  if (homograph === 'conjunction' && index > 0) {
-    return isLast ? COSTS.unlikelyLetter : COSTS.uncommonForm;
-  }
-  // Swedish "med q i" ends in a particle.
-  const isLikelyWord = isLast
-    ? run.length === 2 && homograph === 'keyword'
-    : isArticleOf(run[index], run.slice(index + 1));
-  return isLikelyWord ? COSTS.unlikelyLetter : COSTS.ambiguousLetter;
-}
-
 function readRun(run: Letter[], previous: Letter | null | undefined): Reading {
-  const omitsFirstLetter =
-    previous?.homograph === 'article' && previous.form === 'typed' && !isArticleOf(previous, run);
-  const baseCost = omitsFirstLetter ? COSTS.rareForm : 0;
+  const value = run.map((letter) => letter.value).join('');
+  const isDigraphName = run.length === 1 && value.length > 1;
   return {
-    type: 'spelledLetters',
+    type: isDigraphName ? 'joinedLetters' : 'spelledLetters',
     end: run[run.length - 1].end,
-    cost: run.reduce<number>((total, _, index) => total + getLetterCost(run, index), baseCost),
-    value: run.map(({ value }) => value).join(''),
+    cost: getRunCost(run, previous),
+    value,
   };
 }
 
@@ -149,7 +116,10 @@ export function findSpelledLetterReadings(sentence: Sentence, keywords: Reading[
     }
     // Only the words at the edges of a run can belong to a neighboring clause.
     const lengths = new Set([1, 2, run.length - 2, run.length - 1, run.length]);
-    const cost = first.form === 'typed' ? 0 : COSTS.ambiguousLetter;
+    const nameCost = hasReading(keywords[index], ['of', 'and'])
+      ? COSTS.unlikelyLetter
+      : COSTS.ambiguousLetter;
+    const cost = first.form === 'typed' ? 0 : nameCost;
     return [
       { type: 'singleLetter', end: first.end, cost, value: first.value },
       ...[...lengths]

@@ -60,7 +60,7 @@ function readToken({ tokens, language }: Sentence, index: number): TerminalValue
       return { [kind]: foldLetters(text, language) };
     case 'pattern':
       return {
-        typedPattern: foldLetters(text.replace(/[_.#-]/g, '?'), language, '?*'),
+        typedPattern: foldLetters(text.replace(/[_.-]/g, '?'), language, '?*'),
         typedRack: foldLetters(text.replace(/[_*?]/g, BLANK), language, BLANK),
       };
     case 'symbol':

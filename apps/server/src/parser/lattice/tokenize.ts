@@ -31,7 +31,7 @@ const ORDINAL_SUFFIX = /st|nd|nde|rd|th|[eè]re?|re|i?[eè]me|de|ste|te[nrms]?|[
 const TOKEN_PATTERN = new RegExp(
   [
     /["“”„«»']\s?(?<quoted>\p{L}+)\s?["“”«»'](?!\p{L})/u.source,
-    /(?<plural>\p{L})(?:'s|[':-](?:e?r|ene?|et|n|uri|ul))(?!\p{L})/u.source,
+    /(?<plural>\p{L})(?:'s|:n|[':-](?:er|ene?|et|uri|ul))(?!\p{L})/u.source,
     `(?<ordinal>\\d+(?:\\.?[ºª°]|[:-]?(?:${ORDINAL_SUFFIX.source})(?![\\p{L}'])))`,
     /(?<dottedNumber>\d+\.)(?!\.)/.source,
     /(?<number>\d+)(?:-(?!\s*\d))?/.source,

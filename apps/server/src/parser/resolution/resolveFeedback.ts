@@ -57,13 +57,16 @@ function getConfirmedLetters(constraint: Constraint): string {
   }
 }
 
-/** Returns the length of the guessed `word` and excludes its letters that no clause confirms. */
+/** Excludes the `candidates` that no clause says are in the word. */
+export function excludeUnconfirmed(candidates: string, constraints: Constraint[]): WordFilter[] {
+  const letters = removeLetters(candidates, constraints.map(getConfirmedLetters).join(''));
+  return letters ? [{ type: 'excludes', letters }] : [];
+}
+
+/** Returns the filters that a guessed `word` implies, or `null` if its feedback is not given. */
 export function resolveGuess(word: string, constraints: Constraint[]): WordFilter[] | null {
-  const confirmedLetters = constraints.map(getConfirmedLetters).join('');
-  if (!confirmedLetters || word.length > MAX_WORD_LENGTH) {
-    return null;
-  }
-  const length: WordFilter = { type: 'length', lengths: [word.length] };
-  const letters = removeLetters(word, confirmedLetters);
-  return letters ? [length, { type: 'excludes', letters }] : [length];
+  const hasFeedback = constraints.some((constraint) => getConfirmedLetters(constraint) !== '');
+  return hasFeedback && word.length <= MAX_WORD_LENGTH
+    ? [{ type: 'length', lengths: [word.length] }, ...excludeUnconfirmed(word, constraints)]
+    : null;
 }

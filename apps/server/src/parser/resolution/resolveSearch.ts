@@ -3,7 +3,7 @@ import type { WordFilter } from '@word-finder/engine/search';
 
 import { hasMode, removeDuplicateLetters, type Constraint } from '../constraint';
 import { mergeFilters, mergeLengths } from './mergeFilters';
-import { resolveFeedback, resolveGuess } from './resolveFeedback';
+import { excludeUnconfirmed, resolveFeedback, resolveGuess } from './resolveFeedback';
 import { resolveHoneycomb } from './resolveHoneycomb';
 import { resolveMiddle, resolvePattern } from './resolvePositions';
 import { resolveRack, type Rack } from './resolveRack';
@@ -40,6 +40,8 @@ function resolveConstraint(constraint: Constraint, context: Context): WordFilter
       return resolveMiddle(constraint.alternatives, constraint.isNegated, wordLength);
     case 'rawPattern':
       return resolvePattern(constraint.pattern, wordLength);
+    case 'excludesUnconfirmed':
+      return excludeUnconfirmed(constraint.letters, constraints);
     case 'guess':
       return resolveGuess(constraint.word, constraints);
     case 'feedback':

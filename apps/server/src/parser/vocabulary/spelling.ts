@@ -1,10 +1,11 @@
 const LIGATURES: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o' };
 
-/** Returns `word` in lowercase and without diacritics, as the vocabulary indexes it. */
+/** Returns `word` in lowercase and without diacritics. Ñ remains, as "eñe" differs from "ene". */
 export function normalizeWord(word: string): string {
   return word
     .toLowerCase()
     .normalize('NFD')
+    .replace('n\u0303', 'ñ')
     .replace(/\p{M}/gu, '')
     .replace(/[ßæœø]/g, (letter) => LIGATURES[letter]);
 }

@@ -36,6 +36,7 @@ export interface Vocabulary {
   words: Set<string>;
   wordsByInitial: Map<string, string[]>;
   ambiguousLetterNames: Set<string>;
+  hasVerbFinalClauses: boolean;
 }
 
 const TABLES: Record<LanguageCode, VocabularyTable> = {
@@ -105,11 +106,13 @@ function listEntries(language: LanguageCode): (Sense & { phrase: string })[] {
 }
 
 function compileVocabulary(language: LanguageCode): Vocabulary {
+  const { ambiguousLetterNames, hasVerbFinalClauses = false } = TABLES[language];
   const vocabulary: Vocabulary = {
     root: { senses: [], children: new Map() },
     words: new Set(),
     wordsByInitial: new Map(),
-    ambiguousLetterNames: new Set(listPhrases(TABLES[language].ambiguousLetterNames)),
+    ambiguousLetterNames: new Set(listPhrases(ambiguousLetterNames)),
+    hasVerbFinalClauses,
   };
   for (const { phrase, type, value } of listEntries(language)) {
     const transliteration = phrase.replace(/[äöüåøæ]/g, (letter) => TRANSLITERATIONS[letter]);

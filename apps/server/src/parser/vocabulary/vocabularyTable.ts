@@ -9,6 +9,8 @@ export interface VocabularyTable {
   ordinals: string[];
   /** Letter names of 3 or more letters that, alone, are more often a letter sequence: "ess". */
   ambiguousLetterNames: string;
+  /** Whether a verb may follow its object, as in "die ein Q enthalten". */
+  hasVerbFinalClauses?: true;
 }
 
 /** Words without a constraint of their own. A word that could be one must not be a `filler`. */
@@ -49,6 +51,7 @@ type QuantityConcept =
   | 'exactly'
   | 'only'
   | 'all'
+  | 'anyOf'
   | 'atLeast'
   | 'atMost'
   | 'moreThan'

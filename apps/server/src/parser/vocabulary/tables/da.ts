@@ -54,6 +54,7 @@ export const DANISH: VocabularyTable = {
     exactly: 'præcis(|t), nøjagtig(|t), netop',
     only: 'kun, bare, eneste, udelukkende',
     all: 'alle, hver(|t), samtlige',
+    anyOf: '(|mindst )et af',
     atLeast: 'mindst',
     atMost: 'højst, maks, maksimalt, maksimum, op til',
     moreThan: '(mere|flere|længere) end, over',
@@ -81,7 +82,7 @@ export const DANISH: VocabularyTable = {
     yellow: 'gul(|t|e), på (forkert|den forkerte) plads',
     gray: 'grå(|t)',
     guess: 'gættede, prøvede',
-    remainder: 'resten, øvrige',
+    remainder: 'resten, øvrige, andre',
     unsupported: 'rimer, betyder, synonym(|er), definition, hvordan staves',
   },
   ordinals: [

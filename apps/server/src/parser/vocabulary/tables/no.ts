@@ -54,6 +54,7 @@ export const NORWEGIAN: VocabularyTable = {
     exactly: 'nøyaktig, akkurat, eksakt, presis',
     only: 'bare, berre, kun, eneste, einaste, utelukkende',
     all: 'alle, hver, kvar',
+    anyOf: '(|minst )(en|ein) av',
     atLeast: 'minst',
     atMost: 'maks, maksimalt, maksimum, høyst, opptil, opp til, inntil',
     moreThan: '(mer|meir|flere|fleire|lengre|lenger) enn, over',
@@ -81,7 +82,7 @@ export const NORWEGIAN: VocabularyTable = {
     yellow: 'gul(|t|e), på feil plass',
     gray: 'grå(|tt|e)',
     guess: 'gjettet, prøvde, tippet',
-    remainder: 'resten',
+    remainder: 'resten, andre',
     unsupported: 'rim(er|ar), betyr, synonym(|er), definisjon, hvordan staves',
   },
   ordinals: [

@@ -54,6 +54,7 @@ export const SWEDISH: VocabularyTable = {
     exactly: 'exakt, precis',
     only: 'bara, endast, enbart, enda',
     all: 'alla, varje, samtliga',
+    anyOf: '(någon|en|minst en) av',
     atLeast: 'minst, åtminstone',
     atMost: 'högst, maximalt, som mest, upp till',
     moreThan: '(mer|fler|längre) än, över',
@@ -83,7 +84,7 @@ export const SWEDISH: VocabularyTable = {
     yellow: 'gul(|t|a), på fel plats',
     gray: 'grå(|tt|a)',
     guess: 'gissade, provade, testade',
-    remainder: 'resten, övriga',
+    remainder: 'resten, övriga, andra',
     unsupported: 'rimmar, betyder, synonym(|er), definition, hur stavas',
   },
   ordinals: [

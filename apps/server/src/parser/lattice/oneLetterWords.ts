@@ -1,0 +1,55 @@
+import { hasReading, type Reading, type Terminal } from './reading';
+import type { Token } from './tokenize';
+
+const CONJUNCTIONS: Terminal[] = ['and', 'or', 'nor', 'but'];
+/** These, like an article, need a following object. */
+const LINKING_WORDS: Terminal[] = ['at', 'be', 'have', 'filler'];
+const CLAUSE_OPENERS: Terminal[] = ['with', 'without', 'of', 'not', 'contain', 'have', 'be', 'at'];
+
+function isOneLetter(token: Token | undefined): boolean {
+  return /^\p{L}$/u.test(token?.text ?? '');
+}
+
+/** Returns whether the article at `index` starts a list: "the letters a b and c". */
+function startsList(tokens: Token[], keywords: Reading[][], index: number): boolean {
+  return (
+    hasReading(keywords[index - 1], ['letters', 'rack', 'gray', 'not', 'without', 'contain']) &&
+    isOneLetter(tokens[index + 1]) &&
+    hasReading(keywords[index + 2], CONJUNCTIONS) &&
+    isOneLetter(tokens[index + 3]) &&
+    !hasReading(keywords[index + 3], ['article'])
+  );
+}
+
+function getImpossibleTypes(tokens: Token[], keywords: Reading[][], index: number): Terminal[] {
+  const next = tokens[index + 1];
+  const precedes = (types: Terminal[]): boolean =>
+    !isOneLetter(next) && hasReading(keywords[index + 1], types);
+
+  if (!next || /^[,.;!?)]/.test(next.text) || precedes(['but'])) {
+    return ['article', ...LINKING_WORDS, ...CONJUNCTIONS];
+  }
+  if (precedes(['or', 'nor', 'with', 'without'])) {
+    return ['article', ...LINKING_WORDS];
+  }
+  if ([1, 2, 3].every((offset) => isOneLetter(tokens[index + offset]))) {
+    return LINKING_WORDS.filter((type) => type !== 'be');
+  }
+  return precedes(['and', ...CLAUSE_OPENERS]) || startsList(tokens, keywords, index)
+    ? ['article']
+    : [];
+}
+
+/**
+ * Removes the readings of one-letter words that their neighbors rule out, so that only the letter
+ * remains: the "a" of "sans a ni e" is neither a verb nor a preposition.
+ */
+export function pruneOneLetterWords(tokens: Token[], keywords: Reading[][]): Reading[][] {
+  return keywords.map((readings, index) => {
+    if (!isOneLetter(tokens[index])) {
+      return readings;
+    }
+    const impossibleTypes = getImpossibleTypes(tokens, keywords, index);
+    return readings.filter(({ type, end }) => end > index + 1 || !impossibleTypes.includes(type));
+  });
+}
