@@ -22,7 +22,8 @@ export function scrubCrashEvent(event: ErrorEvent): ErrorEvent {
     event_id: event.event_id,
     timestamp: event.timestamp,
     level: event.level,
-    platform: event.platform,
+    // Sentry selects the source map processor by `platform`.
+    platform: 'javascript',
     release: event.release,
     dist: event.dist,
     environment: event.environment,

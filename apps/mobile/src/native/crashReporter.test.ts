@@ -91,6 +91,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
     expect(event).toEqual({
       level: 'error',
+      platform: 'javascript',
       contexts: { os: { name: platform, version: expect.any(String) } },
     });
   });
