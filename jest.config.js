@@ -1,3 +1,6 @@
+// onnxruntime-node reads this from the real process. A test has only a copy of process.env.
+process.env.ORT_DISABLE_TELEMETRY = '1';
+
 const BABEL_OPTIONS = {
   presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'],
 };
@@ -24,7 +27,10 @@ module.exports = {
       'tools/leaves',
       'tools/recognition',
     ]),
-    createNodeProject('server', ['apps/server']),
+    // These two packages are published only as ES modules.
+    createNodeProject('server', ['apps/server'], {
+      transformIgnorePatterns: ['/node_modules/(?!(cookie|jose)/)'],
+    }),
     '<rootDir>/apps/mobile',
   ],
 };

@@ -1,0 +1,31 @@
+@import './fonts.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone has overlay scrollbars, synthesizes no bold and draws no focus ring on a text input. */
+* {
+  scrollbar-width: none;
+  font-synthesis: none;
+  text-rendering: geometricPrecision;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

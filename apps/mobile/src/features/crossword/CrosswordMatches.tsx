@@ -1,0 +1,51 @@
+import type { SearchResult } from '@word-finder/engine/search';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../ui/controls/Button';
+import { CardList } from '../../ui/lists/CardList';
+import { ResultSummary } from '../../widgets/results/ResultSummary';
+import { NoResults } from '../../widgets/results/SearchResults';
+import { WordRow } from '../../widgets/results/WordRow';
+import { PatternSquares } from './PatternSquares';
+
+interface CrosswordMatchesProps {
+  result: SearchResult;
+  pattern: string;
+  length: number | undefined;
+  onClearLength(): void;
+}
+
+export function CrosswordMatches({
+  result,
+  pattern,
+  length,
+  onClearLength,
+}: CrosswordMatchesProps): ReactNode {
+  const { t } = useTranslation();
+  const sections = useMemo(() => [{ items: result.words }], [result]);
+
+  if (result.words.length === 0) {
+    return length === undefined ? (
+      <NoResults message={t('crossword.none')} />
+    ) : (
+      <NoResults message={t('crossword.noneWithLength', { length })}>
+        <Button variant="tonal" label={t('crossword.clearLength')} onPress={onClearLength} />
+      </NoResults>
+    );
+  }
+
+  return (
+    <CardList
+      sections={sections}
+      scrollResetKey={result}
+      header={
+        <>
+          <PatternSquares pattern={pattern} />
+          <ResultSummary result={result} />
+        </>
+      }
+      renderItem={({ word, score }) => <WordRow word={word} score={score} />}
+    />
+  );
+}

@@ -1,0 +1,114 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeCoachApi } from '../../../test/coachApi.fake';
+import { enterText, pressControl, renderScreen } from '../../../test/renderScreen';
+import { expectListedWords } from '../../../test/results';
+import { ApiError } from '../../services/apiClient';
+
+const INPUT_LABEL = 'Describe the words you need';
+const RESPONSE = {
+  filters: [
+    { type: 'endsWith', alternatives: ['ING'] },
+    { type: 'contains', letters: 'K' },
+  ],
+  unrecognizedWords: [],
+};
+
+async function submitRequest({ parseRequest = async () => RESPONSE, isOnline = true } = {}) {
+  const services = await renderScreen('ask', {
+    words: ['JOKING', 'JOKED', 'SING'],
+    isSubscriber: true,
+    isOnline,
+    services: { coachApi: createFakeCoachApi({ parseRequest }) },
+  });
+  await enterText(INPUT_LABEL, 'ending in ing with a k');
+  await pressControl('Search');
+  return services;
+}
+
+test('shows a non-subscriber what Ask does', async () => {
+  await renderScreen('ask');
+
+  expect(screen.getByRole('button', { name: 'See Ultra' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText(INPUT_LABEL)).not.toBeOnTheScreen();
+});
+
+test('lists the words that match the parsed filters', async () => {
+  await submitRequest();
+
+  await expectListedWords(['JOKING']);
+});
+
+test('limits the words to a parsed rack', async () => {
+  await submitRequest({ parseRequest: async () => ({ ...RESPONSE, filters: [], rack: 'SIG#' }) });
+
+  await expectListedWords(['SING']);
+});
+
+test('updates the results when a filter is removed', async () => {
+  await submitRequest();
+
+  await pressControl('Remove Has K');
+
+  await expectListedWords(['JOKING', 'SING']);
+});
+
+test('updates the results when a filter is edited', async () => {
+  await submitRequest();
+
+  await pressControl('Ends with ING');
+  await enterText('Ends with', 'ED');
+  await pressControl('Done');
+
+  await expectListedWords(['JOKED']);
+});
+
+test('adds a filter without a connection', async () => {
+  await submitRequest({ isOnline: false });
+  await pressControl('Use filters instead');
+
+  await pressControl('Add filter');
+  await pressControl('Letter at');
+  await enterText('Letter at', 'I');
+  await pressControl('Done');
+
+  await expectListedWords(['SING']);
+});
+
+test('sends a paused request when the connection returns', async () => {
+  const { device } = await submitRequest({ isOnline: false });
+  await screen.findByText('Needs connection');
+
+  await device.setOnline(true);
+
+  await expectListedWords(['JOKING']);
+});
+
+test('names the words that were not understood', async () => {
+  await submitRequest({
+    parseRequest: async () => ({ ...RESPONSE, unrecognizedWords: ['funny'] }),
+  });
+
+  expect(await screen.findByText(/We didn’t understand “funny”/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['not_a_word_search', 'That doesn’t look like a word search'],
+  ['subscription_required', 'Ultra isn’t active'],
+  ['rate_limited', 'Busy, try again'],
+  ['network', 'Couldn’t read your request'],
+])('explains the failure %s', async (code, expectedTitle) => {
+  await submitRequest({ parseRequest: () => Promise.reject(new ApiError('/parse', code)) });
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('keeps an overlong request and names the limit', async () => {
+  await renderScreen('ask', { isSubscriber: true });
+  const text = 'a'.repeat(301);
+
+  await enterText(INPUT_LABEL, text);
+
+  expect(screen.getByText('Please shorten this to 300 characters.')).toBeOnTheScreen();
+  expect(screen.getByLabelText(INPUT_LABEL)).toHaveDisplayValue(text);
+});

@@ -1,0 +1,24 @@
+import 'intl-pluralrules';
+
+import type { LanguageCode } from '@word-finder/engine/rules';
+import { createInstance, type i18n } from 'i18next';
+
+import { en } from './locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export function createI18n(language: LanguageCode): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    resources: { [language]: { translation: en } },
+    initAsync: false,
+    // React Native renders text literally, so HTML escaping would be visible.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}

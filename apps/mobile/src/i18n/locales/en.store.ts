@@ -1,0 +1,1 @@
+export const store = { paywall: { title: 'Ultra' }, privacy: { title: 'Privacy' } };

@@ -1,0 +1,30 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { QueryInput, QueryTool } from '../database/queries';
+
+export interface WordDetailParams {
+  word: string;
+  /** Defaults to the active dictionary. */
+  dictionaryId?: string;
+  /** Defaults to the sum of the tile values. */
+  score?: number;
+  /** The indexes of the letters that come from blanks. */
+  blankPositions?: readonly number[];
+}
+
+/** A search tool optionally starts with an input, such as one from History. */
+export type RouteParams = Record<QueryTool, QueryInput | undefined> & {
+  home: undefined;
+  dailyFive: undefined;
+  boardCoach: undefined;
+  wordDetail: WordDetailParams;
+  dictionaryPicker: undefined;
+  importList: undefined;
+  history: undefined;
+  settings: undefined;
+  licenses: undefined;
+  privacy: undefined;
+  paywall: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

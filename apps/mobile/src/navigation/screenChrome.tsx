@@ -1,0 +1,68 @@
+import { DefaultTheme, useIsFocused, type Theme } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../ui/controls/IconButton';
+import { Toast } from '../ui/overlays/Toast';
+import { useTheme } from '../ui/theme/ThemeProvider';
+import { TEXT_VARIANTS } from '../ui/theme/tokens';
+import { useAppNavigation } from './useAppNavigation';
+
+function BackButton({ isModal = false }: { isModal?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  return (
+    <IconButton
+      variant="plain"
+      icon={isModal ? X : ChevronLeft}
+      label={isModal ? t('common.close') : t('common.back')}
+      onPress={navigation.goBack}
+    />
+  );
+}
+
+export const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShadowVisible: false,
+  headerTitleStyle: {
+    fontFamily: TEXT_VARIANTS.title.fontFamily,
+    fontSize: TEXT_VARIANTS.title.fontSize,
+    fontWeight: 'normal',
+  },
+  headerLeft: () => <BackButton />,
+};
+
+export const MODAL_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'modal',
+  headerLeft: () => <BackButton isModal />,
+};
+
+/** Each screen draws the toast while it is focused, because a native modal covers the root view. */
+function FocusedToast(): ReactNode {
+  return useIsFocused() && <Toast />;
+}
+
+export function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <>
+      {children}
+      <FocusedToast />
+    </>
+  );
+}
+
+export function useNavigationTheme(): Theme {
+  const { isDark, colors } = useTheme();
+
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...colors, card: colors.background, notification: colors.danger },
+    }),
+    [isDark, colors],
+  );
+}

@@ -1,0 +1,48 @@
+import type { Lexicon } from '@word-finder/engine/lexicon';
+import type { RuleSet } from '@word-finder/engine/rules';
+import { useDeferredValue, useMemo } from 'react';
+
+import { useDictionary, useRuleSet } from './dictionaries';
+import { useLexicon } from './lexicon';
+import { useSettings } from './settings';
+
+export interface SearchContext {
+  lexicon: Lexicon;
+  ruleSet: RuleSet;
+  options: { includesOffensive: boolean };
+}
+
+export type Search<Result> =
+  | { status: 'idle' | 'loading' }
+  | { status: 'failed'; retry(): void }
+  | { status: 'ready'; result: Result };
+
+/**
+ * Runs `runSearch` on the active dictionary, after the render that shows the new `input`.
+ *
+ * Both arguments must be referentially stable. A `null` input is the idle state.
+ */
+export function useSearch<Input, Result>(
+  input: Input | null,
+  runSearch: (context: SearchContext, input: Input) => Result,
+): Search<Result> {
+  const dictionary = useDictionary();
+  const ruleSet = useRuleSet(dictionary.language);
+  const { showsOffensiveWords } = useSettings();
+  const { data: lexicon, isError, refetch } = useLexicon(dictionary);
+  const deferredInput = useDeferredValue(input);
+
+  return useMemo(() => {
+    if (isError) {
+      return { status: 'failed', retry: () => void refetch() };
+    }
+    if (deferredInput === null) {
+      return { status: 'idle' };
+    }
+    if (lexicon === undefined) {
+      return { status: 'loading' };
+    }
+    const options = { includesOffensive: showsOffensiveWords };
+    return { status: 'ready', result: runSearch({ lexicon, ruleSet, options }, deferredInput) };
+  }, [deferredInput, isError, lexicon, refetch, ruleSet, runSearch, showsOffensiveWords]);
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Text } from '../Text';
+import { SheetContent } from './SheetContent';
+import { SheetFrame } from './SheetFrame';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A modal sheet that edits the state of the screen below it. It is visible while mounted. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onClose()}
+    >
+      {/* A modal has its own native root on Android, which needs its own gesture root. */}
+      <GestureHandlerRootView>
+        <SheetFrame onClose={onClose}>
+          <SheetContent>
+            <Text variant="title" role="heading">
+              {title}
+            </Text>
+            {children}
+          </SheetContent>
+        </SheetFrame>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

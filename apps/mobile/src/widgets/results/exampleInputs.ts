@@ -1,0 +1,90 @@
+import type { LanguageCode } from '@word-finder/engine/rules';
+
+import type { QueryTool } from '../../database/queries';
+
+export type ExampleTool = Exclude<QueryTool, 'ask'>;
+
+/** The first letter of each is the center. */
+const SEVEN_LETTER_PUZZLES: Record<LanguageCode, string[]> = {
+  en: ['LAPINTF', 'OKINGRW'],
+  es: ['ACMINOS'],
+  fr: ['AJRDINS'],
+  de: ['EGARTNS'],
+  it: ['OCAMINT'],
+  pt: ['ACMINHO'],
+  ro: ['APRINTE'],
+  nl: ['EVRINDS'],
+  no: ['ESTORMN'],
+  sv: ['ESTORMN'],
+  da: ['ESTORMN'],
+};
+
+export const EXAMPLE_INPUTS: Record<ExampleTool, Record<LanguageCode, string[]>> = {
+  wordFinder: {
+    en: ['QUARTE#', 'RETINAS'],
+    es: ['CANTOR#', 'COCHESA'],
+    fr: ['MAISON#', 'ARTISEN'],
+    de: ['GARTEN#', 'SCHÖNER'],
+    it: ['PAROLE#', 'CANTIER'],
+    pt: ['CARTEI#', 'PORTASE'],
+    ro: ['CARTEI#', 'PARINTE'],
+    nl: ['WATERS#', 'SPELONK'],
+    no: ['STEINR#', 'BÅTERSN'],
+    sv: ['STENAR#', 'BÅTARSN'],
+    da: ['STENAR#', 'ÆBLERST'],
+  },
+  anagram: {
+    en: ['LISTEN', 'EARTH'],
+    es: ['AMOR', 'CARETA'],
+    fr: ['CHIEN', 'AIMER'],
+    de: ['AMPEL', 'LEBEN'],
+    it: ['CORTA', 'TEATRO'],
+    pt: ['AMOR', 'PORTA'],
+    ro: ['CARTE', 'MARE'],
+    nl: ['STOEL', 'KRANT'],
+    no: ['STEIN', 'TALER'],
+    sv: ['STENAR', 'SKOLA'],
+    da: ['SKOLE', 'TALER'],
+  },
+  scramble: {
+    en: ['NEDRAG', 'ZULPEZ'],
+    es: ['NIDRAJ', 'OGEUJ'],
+    fr: ['NIDRAJ', 'LIELOS'],
+    de: ['NETRAG', 'LEIPS'],
+    it: ['ELORAP', 'OCOIG'],
+    pt: ['MIDRAJ', 'OVRIL'],
+    ro: ['ERAOLF', 'ERAOS'],
+    nl: ['MEOLB', 'STEIF'],
+    no: ['TSMOLB', 'LLIPS'],
+    sv: ['AMMOLB', 'RALEPS'],
+    da: ['TSMOLB', 'RELLIPS'],
+  },
+  crossword: {
+    en: ['P?ZZ?E', '??OSS'],
+    es: ['C?S?', '??ÑO'],
+    fr: ['M?IS?N', '??EUR'],
+    de: ['H??S', '??ATZ'],
+    it: ['C?S?', '??ORE'],
+    pt: ['C?S?', '??ÇAO'],
+    ro: ['C?S?', '??ARE'],
+    nl: ['H??S', '??OEL'],
+    no: ['H?S?', '??ÅR'],
+    sv: ['H?S?', '??ÅR'],
+    da: ['H?S?', '??ÅR'],
+  },
+  honeycomb: SEVEN_LETTER_PUZZLES,
+  pangram: SEVEN_LETTER_PUZZLES,
+  verifier: {
+    en: ['QI', 'ZYZZYVA'],
+    es: ['ÑANDÚ', 'QUESO'],
+    fr: ['WU', 'KIWI'],
+    de: ['QUIZ', 'ÖL'],
+    it: ['QUADRO', 'PIZZA'],
+    pt: ['QUEIJO', 'MAÇÃ'],
+    ro: ['ZĂPADĂ', 'JOC'],
+    nl: ['QUIZ', 'FIETS'],
+    no: ['BLÅBÆR', 'ØY'],
+    sv: ['SJÖ', 'YXA'],
+    da: ['ÆBLE', 'ØKSE'],
+  },
+};

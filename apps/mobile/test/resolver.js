@@ -1,0 +1,10 @@
+const resolveReactNative = require('@react-native/jest-preset/jest/resolver');
+const resolveReanimated = require('react-native-reanimated/jest/resolver');
+
+// Jest accepts one resolver, and both libraries require their own.
+module.exports = (request, options) =>
+  resolveReanimated(request, {
+    ...options,
+    defaultResolver: (path, innerOptions) =>
+      resolveReactNative(path, { ...innerOptions, defaultResolver: options.defaultResolver }),
+  });
