@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { createLexicon } from '../src/lexicon/buildLexicon';
+import { compareWords } from '../src/rules/collation';
 import { LANGUAGES } from '../src/rules/languages';
 import { getRuleSet, getRuleSetIds } from '../src/rules/ruleSets';
 
@@ -62,6 +63,9 @@ function sampleEntries(language) {
 export function arbitrarySetup(language) {
   const entries = sampleEntries(language);
   const lexicon = createLexicon(entries, language);
+  const sortedEntries = entries.sort((left, right) =>
+    compareWords(left.word, right.word, language),
+  );
   return fc
     .record({
       ruleSetId: fc.constantFrom(...getRuleSetIds(language)),
@@ -72,7 +76,7 @@ export function arbitrarySetup(language) {
     })
     .map(({ ruleSetId, options }) => ({
       language,
-      entries,
+      sortedEntries,
       lexicon,
       ruleSet: getRuleSet(ruleSetId, language),
       options,
@@ -82,16 +86,14 @@ export function arbitrarySetup(language) {
 
 export function arbitraryRack(tiles) {
   const tileCount = fc.oneof(fc.constant(7), fc.integer({ min: 2, max: 15 }));
-  return fc
-    .tuple(tileCount, fc.nat(2))
-    .chain(([count, blankCount]) =>
-      fc
-        .array(fc.constantFrom(...tiles), {
-          minLength: count - blankCount,
-          maxLength: count - blankCount,
-        })
-        .map((letters) => [...letters, ...'#'.repeat(blankCount)]),
-    );
+  return fc.tuple(tileCount, fc.nat(2)).chain(([count, blankCount]) =>
+    fc
+      .array(fc.constantFrom(...tiles), {
+        minLength: count - blankCount,
+        maxLength: count - blankCount,
+      })
+      .map((letters) => [...letters, ...'#'.repeat(blankCount)]),
+  );
 }
 
 export function arbitraryPattern(language) {

@@ -5,5 +5,6 @@ export { listEntries, lookupWord, type Lexicon } from './lexicon';
 export { loadLexicon } from './loadLexicon';
 export { lookupWordInFile } from './lookupWordInFile';
 export { MAX_WORD_LIST_BYTES, MAX_WORD_LIST_WORD_COUNT } from './parseWordList';
+export { runSteps } from './steps';
 export { RAREST_TIER, type LexiconEntry, type WordInfo } from './wordInfo';
 export { WordListError, type WordListErrorCode } from './wordListError';

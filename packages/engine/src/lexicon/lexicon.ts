@@ -35,7 +35,7 @@ export interface Lexicon {
   wordCodes: Uint8Array;
   /** Bit `n` is set if a word ends exactly `n` edges after the node. */
   suffixLengths: Uint16Array;
-  /** One bit for each letter that occurs after the node. A digraph counts as its letters. */
+  /** One bit for each symbol after the node. A digraph also sets the bits of its letters. */
   suffixLetters: Int32Array;
 }
 

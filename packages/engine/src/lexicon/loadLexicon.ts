@@ -6,38 +6,41 @@ import { NO_WORD } from './wordInfo';
 /**
  * Decodes the binary string `file`, or throws `LexiconFormatError`.
  *
- * Children precede their parents, so the same pass derives each node's suffix masks. It reads the
- * bytes inline because a function call per edge would dominate the load time under Hermes.
+ * Children precede their parents, so the same pass derives each node's suffix masks. Reading bytes
+ * dominates the time under Hermes, so it bypasses `readNode` and `readEdge`.
  */
 export function loadLexicon(file: string): Lexicon {
   const header = readHeader(file);
   const { nodeCount, edgeCount, ...properties } = header;
   const symbols = getSymbols(header.language);
-  const symbolLetters = symbols.map((tile) => getLetterMask(tile, header.language));
+  const symbolLetters = symbols.map(
+    (tile, symbol) => (1 << symbol) | getLetterMask(tile, header.language),
+  );
   const childMasks = new Int32Array(nodeCount);
   const firstEdges = new Int32Array(nodeCount + 1);
   const edges = new Int32Array(edgeCount);
   const wordCodes = new Uint8Array(nodeCount);
   const suffixLengths = new Uint16Array(nodeCount);
   const suffixLetters = new Int32Array(nodeCount);
+  const readByte = file.charCodeAt.bind(file);
   const edgeSize = getEdgeSize(header);
   let edgeOffset = getEdgeOffset(header, 0);
   let edgeIndex = 0;
 
   for (let node = 0; node < nodeCount; node++) {
     const nodeOffset = HEADER_SIZE + node * NODE_SIZE;
-    const wordCode = file.charCodeAt(nodeOffset);
-    const endEdge = edgeIndex + file.charCodeAt(nodeOffset + 1);
+    const wordCode = readByte(nodeOffset);
+    const endEdge = edgeIndex + readByte(nodeOffset + 1);
     let childMask = wordCode === NO_WORD ? 0 : WORD_END_BIT;
     let childLengths = 0;
     let letters = 0;
 
     for (; edgeIndex < endEdge; edgeIndex++, edgeOffset += edgeSize) {
       const edge =
-        file.charCodeAt(edgeOffset) |
-        (file.charCodeAt(edgeOffset + 1) << 8) |
-        (file.charCodeAt(edgeOffset + 2) << 16) |
-        (edgeSize === 4 ? file.charCodeAt(edgeOffset + 3) << 24 : 0);
+        readByte(edgeOffset) |
+        (readByte(edgeOffset + 1) << 8) |
+        (readByte(edgeOffset + 2) << 16) |
+        (edgeSize === 4 ? readByte(edgeOffset + 3) << 24 : 0);
       const symbol = edge & SYMBOL_MASK;
       const child = edge >> SYMBOL_BIT_COUNT;
       edges[edgeIndex] = edge;

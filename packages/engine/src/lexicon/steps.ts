@@ -3,7 +3,7 @@ export type Steps<Result> = Generator<number, Result, void>;
 
 const BATCH_SIZE = 1024;
 
-export function runSteps<Result>(steps: Steps<Result>): Result {
+export function runSteps<Result>(steps: Generator<unknown, Result, void>): Result {
   let step = steps.next();
   while (!step.done) {
     step = steps.next();

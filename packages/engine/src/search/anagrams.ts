@@ -4,6 +4,7 @@ import { MIN_WORD_LENGTH, type Tile } from '../rules/tiles';
 import { combineCriteria } from './criteria';
 import { findMatches, type SearchOptions } from './findMatches';
 import { getLengthsFrom, getLengthsUpTo } from './lengthMask';
+import { getSearchIndex } from './searchIndex';
 import { createSearchResult, type SearchResult } from './wordResult';
 
 export const MIN_SCRAMBLE_LENGTH = 3;
@@ -21,7 +22,7 @@ export function findAnagrams(
   const lengths = getLengthsFrom(minLength) & getLengthsUpTo(letters.length);
   const matches = findMatches(
     lexicon,
-    ruleSet,
+    getSearchIndex(lexicon, ruleSet),
     {
       criteria: combineCriteria([{ lengths }]),
       order: 'length',

@@ -1,65 +1,105 @@
-import { WORD_END_BIT } from '../lexicon/lexicon';
-import type { Tile } from '../rules/tiles';
+import { ALL_SYMBOLS_MASK, WORD_END_BIT } from '../lexicon/lexicon';
+import { MAX_WORD_LENGTH, type Tile } from '../rules/tiles';
 import type { Constraint, SuffixRequirements } from './constraint';
+import type { Criteria } from './criteria';
+import { ALL_LENGTHS } from './lengthMask';
 
-/** In `lastLetters`, an accepting state also has `WORD_END_BIT`. */
-export interface State extends SuffixRequirements {
-  id: number;
-  isAccepting: boolean;
+/** A constraint with its derivatives cached. */
+interface ConstraintNode {
   constraint: Constraint;
-  /** The next state by symbol, or `undefined` until `addTransition` has computed it. */
-  transitions: (State | undefined)[];
+  /** By symbol. */
+  derivatives: (ConstraintNode | undefined)[];
+  /** The derivative for the letters outside `constraint.significantLetters`. */
+  defaultDerivative?: ConstraintNode;
+  statesByLengths: Map<number, State>;
 }
 
-/** The deterministic automaton of a constraint, built only as far as a search needs it. */
+/** What remains of the criteria after a prefix. `lastLetters` has `WORD_END_BIT` if `isAccepting`. */
+export interface State extends SuffixRequirements {
+  /** Starts at 1. */
+  id: number;
+  isAccepting: boolean;
+  /** `false` if `lengths` is the only suffix requirement. */
+  hasLetterRequirements: boolean;
+  /** The next state by symbol, or `undefined` until `addTransition` has computed it. */
+  transitions: (State | undefined)[];
+  constraintNode: ConstraintNode;
+  remainingLengths: number;
+}
+
+/** A deterministic automaton that is built only as far as a search needs it. */
 export interface Automaton {
   startState: State;
   /** Computes, stores and returns `state.transitions[symbol]`. */
   addTransition: (state: State, symbol: number) => State;
 }
 
-export function createAutomaton(startConstraint: Constraint, symbols: readonly Tile[]): Automaton {
-  const statesByKey = new Map<string, State>();
-  const otherLettersIndex = symbols.length;
+export function createAutomaton(criteria: Criteria, symbols: readonly Tile[]): Automaton {
+  const nodesByKey = new Map<string, ConstraintNode>();
+  let stateCount = 0;
 
-  function internState(constraint: Constraint): State {
-    const existingState = statesByKey.get(constraint.key);
-    if (existingState !== undefined) {
-      return existingState;
+  function internConstraint(constraint: Constraint): ConstraintNode {
+    let node = nodesByKey.get(constraint.key);
+    if (node === undefined) {
+      node = { constraint, derivatives: new Array(symbols.length), statesByLengths: new Map() };
+      nodesByKey.set(constraint.key, node);
     }
-    const state: State = {
-      id: statesByKey.size,
-      isAccepting: constraint.isAccepting,
-      lengths: constraint.lengths,
-      requiredLetters: constraint.requiredLetters,
-      alternativeLetters: constraint.alternativeLetters,
-      lastLetters: constraint.lastLetters | (constraint.isAccepting ? WORD_END_BIT : 0),
-      constraint,
-      transitions: new Array<State | undefined>(symbols.length + 1),
-    };
-    statesByKey.set(constraint.key, state);
+    return node;
+  }
+
+  function internState(node: ConstraintNode, remainingLengths: number): State {
+    let state = node.statesByLengths.get(remainingLengths);
+    if (state === undefined) {
+      state = createState(++stateCount, node, remainingLengths);
+      node.statesByLengths.set(remainingLengths, state);
+    }
     return state;
   }
 
-  function computeNextState({ constraint, transitions }: State, symbol: number): State {
+  function getDerivative(node: ConstraintNode, symbol: number): ConstraintNode {
     const tile = symbols[symbol];
     if (tile.length === 2) {
-      return internState(
-        constraint.derive(symbols.indexOf(tile[0])).derive(symbols.indexOf(tile[1])),
-      );
+      return getDerivative(getDerivative(node, symbols.indexOf(tile[0])), symbols.indexOf(tile[1]));
     }
-    if (constraint.significantLetters & (1 << symbol)) {
-      return internState(constraint.derive(symbol));
+    if (node.constraint.significantLetters & (1 << symbol)) {
+      return (node.derivatives[symbol] ??= internConstraint(node.constraint.derive(symbol)));
     }
-    transitions[otherLettersIndex] ??= internState(constraint.derive(symbol));
-    return transitions[otherLettersIndex];
+    return (node.defaultDerivative ??= internConstraint(node.constraint.derive(symbol)));
   }
 
   function addTransition(state: State, symbol: number): State {
-    const nextState = computeNextState(state, symbol);
+    const nextState = internState(
+      getDerivative(state.constraintNode, symbol),
+      state.remainingLengths >> symbols[symbol].length,
+    );
     state.transitions[symbol] = nextState;
     return nextState;
   }
 
-  return { startState: internState(startConstraint), addTransition };
+  // Setting the bits above the maximum length makes the mask converge, so depths share states.
+  const hasMaxLength = (criteria.lengths & (1 << MAX_WORD_LENGTH)) !== 0;
+  const startLengths = hasMaxLength ? criteria.lengths | ~ALL_LENGTHS : criteria.lengths;
+  return {
+    startState: internState(internConstraint(criteria.constraint), startLengths),
+    addTransition,
+  };
+}
+
+function createState(id: number, constraintNode: ConstraintNode, remainingLengths: number): State {
+  const { constraint, derivatives } = constraintNode;
+  const { requiredLetters, alternativeLetters, lastLetters } = constraint;
+  const isAccepting = constraint.isAccepting && (remainingLengths & 1) !== 0;
+  return {
+    id,
+    isAccepting,
+    lengths: constraint.lengths & remainingLengths,
+    hasLetterRequirements:
+      (requiredLetters | alternativeLetters) !== 0 || lastLetters !== ALL_SYMBOLS_MASK,
+    transitions: new Array(derivatives.length),
+    requiredLetters,
+    alternativeLetters,
+    lastLetters: isAccepting ? lastLetters | WORD_END_BIT : lastLetters,
+    constraintNode,
+    remainingLengths,
+  };
 }

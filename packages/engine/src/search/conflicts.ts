@@ -2,8 +2,9 @@ import { LANGUAGES, type LanguageCode } from '../rules/languages';
 import { countBlanks } from '../rules/rackInput';
 import { MIN_WORD_LENGTH } from '../rules/tiles';
 import { createAutomaton, type State } from './automaton';
+import { getBoardCriteria } from './boardTiles';
 import { combineCriteria, compileFilters, type Criteria } from './criteria';
-import { getBoardCriteria, getMaxWordLength, type WordQuery } from './findWords';
+import { getMaxWordLength, type WordQuery } from './findWords';
 import { getLengthsFrom, getLengthsUpTo } from './lengthMask';
 import type { WordFilter } from './wordFilter';
 
@@ -152,24 +153,19 @@ function countLetter(text: string, letter: string): number {
 
 function checkSatisfiability(query: WordQuery, language: LanguageCode): ConflictCause | null {
   const { letters } = LANGUAGES[language];
-  const criteria = compileQuery(query, language);
-  const automaton = createAutomaton(criteria.constraint, letters);
-  const visitedKeys = new Set<string>();
+  const automaton = createAutomaton(compileQuery(query, language), letters);
+  const visitedStates = new Set<State>();
 
-  function mayAccept(state: State, remainingLengths: number): boolean {
-    const lengths = remainingLengths & state.lengths;
-    const key = `${state.id},${lengths}`;
-    if (lengths === 0 || visitedKeys.has(key)) {
+  function mayAccept(state: State): boolean {
+    if (state.lengths === 0 || visitedStates.has(state)) {
       return false;
     }
-    if ((lengths & 1 && state.isAccepting) || visitedKeys.size === MAX_VISITED_STATE_COUNT) {
+    if (state.isAccepting || visitedStates.size === MAX_VISITED_STATE_COUNT) {
       return true;
     }
-    visitedKeys.add(key);
-    return letters.some((_, symbol) =>
-      mayAccept(state.transitions[symbol] ?? automaton.addTransition(state, symbol), lengths >> 1),
-    );
+    visitedStates.add(state);
+    return letters.some((_, symbol) => mayAccept(automaton.addTransition(state, symbol)));
   }
 
-  return mayAccept(automaton.startState, criteria.lengths) ? null : { code: 'incompatibleFilters' };
+  return mayAccept(automaton.startState) ? null : { code: 'incompatibleFilters' };
 }

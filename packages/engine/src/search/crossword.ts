@@ -14,6 +14,7 @@ import { combineCriteria } from './criteria';
 import { findMatches, type SearchOptions } from './findMatches';
 import { getLengthsUpTo } from './lengthMask';
 import { requirePattern, tokenizePattern } from './patternConstraint';
+import { getSearchIndex } from './searchIndex';
 import { createSearchResult, type SearchResult } from './wordResult';
 
 export interface CrosswordQuery {
@@ -46,7 +47,7 @@ export function findCrosswordWords(
     language === 'de' ? uniteConstraints(squares, transcribeUmlauts(squares)) : squares;
   const matches = findMatches(
     lexicon,
-    ruleSet,
+    getSearchIndex(lexicon, ruleSet),
     { criteria: combineCriteria([{ constraint }]), order: 'commonness', joinsDigraphs: false },
     options,
   );

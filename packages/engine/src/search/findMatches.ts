@@ -1,9 +1,8 @@
 import type { Lexicon } from '../lexicon/lexicon';
-import type { RuleSet } from '../rules/ruleSets';
 import { createAutomaton } from './automaton';
 import type { Criteria } from './criteria';
 import { createRanking, type WordOrder } from './ranking';
-import { getSearchIndex } from './searchIndex';
+import type { SearchIndex } from './searchIndex';
 import { TopMatches, type Match } from './topMatches';
 import type { Traversal } from './traversal';
 import { traverseAllWords } from './traverseAllWords';
@@ -36,18 +35,16 @@ interface SearchRequest {
 /** The search behind every tool: returns the matches of the highest rank, in order. */
 export function findMatches(
   lexicon: Lexicon,
-  ruleSet: RuleSet,
+  index: SearchIndex,
   { criteria, order, joinsDigraphs, supply }: SearchRequest,
   { includesOffensive = false, limit = MAX_RESULT_COUNT }: SearchOptions = {},
 ): CappedList<Match> {
-  const { lengths, constraint, predicates } = criteria;
-  const index = getSearchIndex(lexicon, ruleSet);
+  const { predicates } = criteria;
   const traversal: Traversal = {
     lexicon,
     index,
     root: joinsDigraphs ? lexicon.alphabeticalTileRoot : lexicon.letterRoot,
-    automaton: createAutomaton(constraint, lexicon.symbols),
-    lengths,
+    automaton: createAutomaton(criteria, lexicon.symbols),
     acceptsWord: (word) => predicates.length === 0 || predicates.every((accepts) => accepts(word)),
     ranking: createRanking(index, order, includesOffensive),
     // One match beyond `limit` shows that the list is capped.
@@ -57,7 +54,7 @@ export function findMatches(
   if (supply === undefined) {
     traverseAllWords(traversal);
   } else {
-    traverseRackWords(traversal, supply, order === 'score');
+    traverseRackWords(traversal, supply);
   }
   return capWords(traversal.matches.toArray(), limit);
 }

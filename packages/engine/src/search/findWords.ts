@@ -3,13 +3,15 @@ import type { Lexicon } from '../lexicon/lexicon';
 import { LANGUAGES, type LanguageCode } from '../rules/languages';
 import { countBlanks } from '../rules/rackInput';
 import { RACK_SIZE, type RuleSet } from '../rules/ruleSets';
-import { splitIntoTiles, type Tile } from '../rules/tiles';
-import { combineCriteria, compileFilters, type Criteria } from './criteria';
+import type { Tile } from '../rules/tiles';
+import { findBoardMask, getBoardCriteria } from './boardTiles';
+import { combineCriteria, compileFilters } from './criteria';
+import { narrowToFinalDoubleLetter } from './finalDoubleLetter';
 import { findMatches, type SearchOptions } from './findMatches';
-import { getLengthsFrom, getLengthsUpTo } from './lengthMask';
-import { requireLetters } from './letterConstraints';
+import { getLengthsUpTo } from './lengthMask';
 import { listPalindromes } from './palindromes';
 import type { WordOrder } from './ranking';
+import { getSearchIndex, type SearchIndex } from './searchIndex';
 import type { TileSupply } from './traverseRackWords';
 import type { WordFilter, WordShape } from './wordFilter';
 import { createSearchResult, type SearchResult } from './wordResult';
@@ -33,10 +35,7 @@ export function findWords(
 ): SearchResult {
   const { language } = lexicon;
   const { boardTiles = [], filters = [], order = 'score' } = query;
-  // The palindrome predicate cannot prune, so the search is restricted to the few that exist.
-  const searchedLexicon = hasShapeFilter(query, 'palindrome', false)
-    ? createLexicon(listPalindromes(lexicon), language)
-    : lexicon;
+  const { searchedLexicon, index } = narrowSearchSpace(lexicon, ruleSet, query);
   const request = {
     criteria: combineCriteria([
       compileFilters(filters, language),
@@ -48,7 +47,7 @@ export function findWords(
     supply: getTileSupply(lexicon, ruleSet, query),
   };
   return createSearchResult(
-    findMatches(searchedLexicon, ruleSet, request, options),
+    findMatches(searchedLexicon, index, request, options),
     boardTiles.length > 0 ? (word) => findBoardMask(word, boardTiles, language) : undefined,
   );
 }
@@ -67,13 +66,29 @@ export function getMaxWordLength(
 
 function hasShapeFilter(
   { filters = [] }: WordQuery,
-  shape: WordShape,
-  isNegated: boolean,
+  { shape, isNegated }: { shape: WordShape; isNegated: boolean },
 ): boolean {
   return filters.some(
     (filter) =>
       filter.type === 'shape' && filter.shape === shape && Boolean(filter.isNegated) === isNegated,
   );
+}
+
+/** Discards, ahead of the traversal, words that fail a shape filter on which it cannot prune. */
+function narrowSearchSpace(
+  lexicon: Lexicon,
+  ruleSet: RuleSet,
+  query: WordQuery,
+): { searchedLexicon: Lexicon; index: SearchIndex } {
+  const index = getSearchIndex(lexicon, ruleSet);
+  if (hasShapeFilter(query, { shape: 'palindrome', isNegated: false })) {
+    const palindromes = createLexicon(listPalindromes(lexicon, index), lexicon.language);
+    return { searchedLexicon: palindromes, index: getSearchIndex(palindromes, ruleSet) };
+  }
+  if (hasShapeFilter(query, { shape: 'endsWithDoubleLetter', isNegated: false })) {
+    return { searchedLexicon: lexicon, index: narrowToFinalDoubleLetter(lexicon, index) };
+  }
+  return { searchedLexicon: lexicon, index };
 }
 
 function getTileSupply(
@@ -87,38 +102,7 @@ function getTileSupply(
     return { tiles: rack.concat(boardTiles), bingoBonus };
   }
   // One tile of each kind prunes at the first repeated letter, which the predicate cannot do.
-  return hasShapeFilter(query, 'repeatedLetter', true)
+  return hasShapeFilter(query, { shape: 'repeatedLetter', isNegated: true })
     ? { tiles: lexicon.symbols, bingoBonus: 0 }
     : undefined;
-}
-
-export function getBoardCriteria(
-  boardTiles: readonly Tile[],
-  language: LanguageCode,
-): Partial<Criteria> {
-  const letters = boardTiles.join('');
-  const needsTileCheck = letters !== '' && LANGUAGES[language].digraphs.length > 0;
-  return {
-    lengths: getLengthsFrom(letters.length + 1),
-    constraint: requireLetters(letters, language),
-    predicates: needsTileCheck ? [(word) => findBoardMask(word, boardTiles, language) !== 0] : [],
-  };
-}
-
-/**
- * Returns a mask of the letter indexes of the first occurrences of `boardTiles` in `word`, or 0 if
- * `word` lacks one. Blanks take the last occurrences, so the two never overlap.
- */
-function findBoardMask(word: string, boardTiles: readonly Tile[], language: LanguageCode): number {
-  const unusedTiles = boardTiles.slice();
-  let mask = 0;
-  let letterIndex = 0;
-  for (const tile of splitIntoTiles(word, language)) {
-    if (unusedTiles.includes(tile)) {
-      unusedTiles.splice(unusedTiles.indexOf(tile), 1);
-      mask |= ((1 << tile.length) - 1) << letterIndex;
-    }
-    letterIndex += tile.length;
-  }
-  return unusedTiles.length === 0 ? mask : 0;
 }

@@ -1,8 +1,8 @@
 import type { Lexicon } from '../lexicon/lexicon';
-import { getRuleSet } from '../rules/ruleSets';
 import { combineCriteria, compileFilters } from './criteria';
 import { capWords, findMatches, type CappedList, type SearchOptions } from './findMatches';
 import { getLengthsFrom } from './lengthMask';
+import { getSearchIndex } from './searchIndex';
 
 export const HONEYCOMB_LETTER_COUNT = 7;
 export const MIN_HONEYCOMB_LENGTH = 4;
@@ -69,7 +69,7 @@ function listHoneycombWords(
   ]);
   const matches = findMatches(
     lexicon,
-    getRuleSet('classic', lexicon.language),
+    getSearchIndex(lexicon),
     { criteria, order: 'commonness', joinsDigraphs: false },
     { includesOffensive, limit: Infinity },
   );

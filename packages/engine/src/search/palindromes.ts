@@ -1,6 +1,7 @@
-import { lookupWord, type Lexicon } from '../lexicon/lexicon';
+import { ALL_SYMBOLS_MASK, lookupWord, type Lexicon } from '../lexicon/lexicon';
 import { SYMBOL_BIT_COUNT, SYMBOL_MASK } from '../lexicon/symbols';
 import type { LexiconEntry } from '../lexicon/wordInfo';
+import type { SearchIndex } from './searchIndex';
 
 export function isPalindrome(word: string): boolean {
   for (let index = 0; 2 * index < word.length; index++) {
@@ -11,8 +12,8 @@ export function isPalindrome(word: string): boolean {
   return true;
 }
 
-/** Enumerates first halves only, and skips each one whose letters do not occur again after it. */
-export function listPalindromes(lexicon: Lexicon): LexiconEntry[] {
+/** Enumerates first halves only, and skips each one that its mirror image cannot follow. */
+export function listPalindromes(lexicon: Lexicon, { lastLetters }: SearchIndex): LexiconEntry[] {
   const { symbols, firstEdges, edges, childMasks, suffixLengths, suffixLetters } = lexicon;
   const entries: LexiconEntry[] = [];
 
@@ -23,26 +24,44 @@ export function listPalindromes(lexicon: Lexicon): LexiconEntry[] {
     }
   }
 
-  function visitNode(node: number, half: string, mirror: string, halfLetters: number): void {
-    const nextLetters = half === '' ? 0 : 1 << symbols.indexOf(mirror[0]);
+  /** The masks hold the first letter, the last letter and all letters of `half`. */
+  function visitNode(
+    node: number,
+    half: string,
+    mirror: string,
+    firstMask: number,
+    lastMask: number,
+    halfMask: number,
+  ): void {
     const endEdge = firstEdges[node + 1];
     for (let edgeIndex = firstEdges[node]; edgeIndex < endEdge; edgeIndex++) {
-      const symbol = edges[edgeIndex] & SYMBOL_MASK;
-      const child = edges[edgeIndex] >> SYMBOL_BIT_COUNT;
-      const letter = symbols[symbol];
-      const letters = halfLetters | (1 << symbol);
-      if (nextLetters & (1 << symbol)) {
-        addIfWord(half + mirror);
+      const edge = edges[edgeIndex];
+      const child = edge >> SYMBOL_BIT_COUNT;
+      if (halfMask & ~suffixLetters[child] || !(firstMask & lastLetters[child])) {
+        continue;
       }
-      if (nextLetters & childMasks[child] && suffixLengths[child] & (1 << half.length)) {
+      const letter = symbols[edge & SYMBOL_MASK];
+      const letterMask = 1 << (edge & SYMBOL_MASK);
+      const extraLengths = suffixLengths[child] >> half.length;
+      if (extraLengths & 0b01 && childMasks[child] & lastMask) {
         addIfWord(half + letter + mirror);
       }
-      if ((suffixLetters[child] & letters) === letters) {
-        visitNode(child, half + letter, letter + mirror, letters);
+      if (extraLengths & 0b10 && childMasks[child] & letterMask) {
+        addIfWord(half + letter + letter + mirror);
+      }
+      if (extraLengths >> 2 && suffixLetters[child] & letterMask) {
+        visitNode(
+          child,
+          half + letter,
+          letter + mirror,
+          half === '' ? letterMask : firstMask,
+          letterMask,
+          halfMask | letterMask,
+        );
       }
     }
   }
 
-  visitNode(lexicon.letterRoot, '', '', 0);
+  visitNode(lexicon.letterRoot, '', '', ALL_SYMBOLS_MASK, 0, 0);
   return entries;
 }

@@ -16,6 +16,9 @@ export const NO_MATCH = -1000;
 /** A word's rank is the sum of its `symbolRanks` plus its entry in `wordCodeRanks`. */
 export interface Ranking {
   symbolRanks: readonly number[];
+  /** Replaces `symbolRanks` for a symbol that a blank supplies. */
+  blankRanks: readonly number[];
+  includesBingoBonus: boolean;
   /** `NO_MATCH` for `NO_WORD` and for a hidden word. */
   wordCodeRanks: readonly number[];
   /** An upper bound, by node, on the rank of its suffixes. */
@@ -27,26 +30,37 @@ export function createRanking(
   order: WordOrder,
   includesOffensive: boolean,
 ): Ranking {
-  const zeroRanks = index.symbolValues.map(() => 0);
-  const wordCodeRanks = Array.from({ length: WORD_CODE_COUNT }, (_, wordCode) => {
+  const { symbolValues, symbolLengths } = index;
+  const zeroRanks = symbolValues.map(() => 0);
+  const defaults = {
+    symbolRanks: zeroRanks,
+    blankRanks: zeroRanks,
+    includesBingoBonus: order === 'score',
+    wordCodeRanks: listWordCodeRanks(order, includesOffensive),
+  };
+
+  switch (order) {
+    case 'score':
+      return { ...defaults, symbolRanks: symbolValues, maxSuffixRanks: index.maxScores };
+    case 'length':
+      return {
+        ...defaults,
+        symbolRanks: symbolLengths,
+        blankRanks: symbolLengths,
+        maxSuffixRanks: index.maxLengths,
+      };
+    case 'commonness':
+      return { ...defaults, maxSuffixRanks: index.maxCommonness };
+    case 'alphabet':
+      return { ...defaults, maxSuffixRanks: new Uint8Array(index.maxScores.length) };
+  }
+}
+
+function listWordCodeRanks(order: WordOrder, includesOffensive: boolean): number[] {
+  return Array.from({ length: WORD_CODE_COUNT }, (_, wordCode) => {
     if (wordCode === NO_WORD || (wordCode & OFFENSIVE_FLAG && !includesOffensive)) {
       return NO_MATCH;
     }
     return order === 'commonness' ? RAREST_TIER - (wordCode & TIER_MASK) : 0;
   });
-
-  switch (order) {
-    case 'score':
-      return { symbolRanks: index.symbolValues, wordCodeRanks, maxSuffixRanks: index.maxScores };
-    case 'length':
-      return { symbolRanks: index.symbolLengths, wordCodeRanks, maxSuffixRanks: index.maxLengths };
-    case 'commonness':
-      return { symbolRanks: zeroRanks, wordCodeRanks, maxSuffixRanks: index.maxCommonness };
-    case 'alphabet':
-      return {
-        symbolRanks: zeroRanks,
-        wordCodeRanks,
-        maxSuffixRanks: new Uint8Array(index.maxScores.length),
-      };
-  }
 }

@@ -1,7 +1,7 @@
 import { ALL_SYMBOLS_MASK, WORD_END_BIT, type Lexicon } from '../lexicon/lexicon';
 import { getLetterMask, SYMBOL_BIT_COUNT, SYMBOL_MASK } from '../lexicon/symbols';
 import { NO_WORD, RAREST_TIER, TIER_MASK } from '../lexicon/wordInfo';
-import type { RuleSet } from '../rules/ruleSets';
+import { getRuleSet, type RuleSet } from '../rules/ruleSets';
 
 /** What a search knows about the suffixes of each node, beyond the masks in `Lexicon`. */
 export interface SearchIndex {
@@ -27,12 +27,13 @@ export function prepareSearch(lexicon: Lexicon, ruleSet: RuleSet): void {
   getSearchIndex(lexicon, ruleSet);
 }
 
-export function getSearchIndex(lexicon: Lexicon, ruleSet: RuleSet): SearchIndex {
+/** Omit `ruleSet` if scores do not matter, so that the cached index serves whatever its rule set. */
+export function getSearchIndex(lexicon: Lexicon, ruleSet?: RuleSet): SearchIndex {
   const cachedIndex = indexCache.get(lexicon);
-  if (cachedIndex?.ruleSetId === ruleSet.id) {
+  if (cachedIndex && (ruleSet === undefined || ruleSet.id === cachedIndex.ruleSetId)) {
     return cachedIndex;
   }
-  const index = createSearchIndex(lexicon, ruleSet);
+  const index = createSearchIndex(lexicon, ruleSet ?? getRuleSet('classic', lexicon.language));
   indexCache.set(lexicon, index);
   return index;
 }
@@ -43,7 +44,7 @@ function createSearchIndex(lexicon: Lexicon, ruleSet: RuleSet): SearchIndex {
   const symbolValues = symbols.map((tile) => ruleSet.tileValues[tile] ?? 0);
   const symbolLengths = symbols.map((tile) => tile.length);
   const symbolLastLetters = symbols.map((tile) => getLetterMask(tile.slice(-1), language));
-  const letterLengths = new Uint16Array(nodeCount);
+  const letterLengths = getLetterLengths(lexicon, symbolLengths);
   const lastLetters = new Int32Array(nodeCount);
   const maxScores = new Uint8Array(nodeCount);
   const maxLengths = new Uint8Array(nodeCount);
@@ -53,7 +54,6 @@ function createSearchIndex(lexicon: Lexicon, ruleSet: RuleSet): SearchIndex {
   for (let node = 0; node < nodeCount; node++) {
     const wordCode = wordCodes[node];
     const isWord = wordCode !== NO_WORD;
-    let lengths = isWord ? 1 : 0;
     let letters = 0;
     let score = 0;
     let commonness = isWord ? RAREST_TIER - (wordCode & TIER_MASK) : 0;
@@ -65,17 +65,15 @@ function createSearchIndex(lexicon: Lexicon, ruleSet: RuleSet): SearchIndex {
       const childLetters = lastLetters[child];
       const childScore = maxScores[child] + symbolValues[symbol];
       const childCommonness = maxCommonness[child];
-      lengths |= letterLengths[child] << symbolLengths[symbol];
       letters |=
         childLetters >= WORD_END_BIT ? childLetters | symbolLastLetters[symbol] : childLetters;
       score = childScore > score ? childScore : score;
       commonness = childCommonness > commonness ? childCommonness : commonness;
     }
 
-    letterLengths[node] = lengths;
     lastLetters[node] = isWord ? letters | WORD_END_BIT : letters & ALL_SYMBOLS_MASK;
     maxScores[node] = score;
-    maxLengths[node] = 31 - Math.clz32(lengths);
+    maxLengths[node] = 31 - Math.clz32(letterLengths[node]);
     maxCommonness[node] = commonness;
   }
 
@@ -89,4 +87,23 @@ function createSearchIndex(lexicon: Lexicon, ruleSet: RuleSet): SearchIndex {
     maxLengths,
     maxCommonness,
   };
+}
+
+function getLetterLengths(lexicon: Lexicon, symbolLengths: number[]): Uint16Array {
+  const { firstEdges, edges, suffixLengths } = lexicon;
+  if (lexicon.letterRoot === lexicon.tileRoot) {
+    return suffixLengths;
+  }
+  const nodeCount = suffixLengths.length;
+  const letterLengths = new Uint16Array(nodeCount);
+  let edgeIndex = 0;
+  for (let node = 0; node < nodeCount; node++) {
+    let lengths = suffixLengths[node] & 1;
+    for (const endEdge = firstEdges[node + 1]; edgeIndex < endEdge; edgeIndex++) {
+      const edge = edges[edgeIndex];
+      lengths |= letterLengths[edge >> SYMBOL_BIT_COUNT] << symbolLengths[edge & SYMBOL_MASK];
+    }
+    letterLengths[node] = lengths;
+  }
+  return letterLengths;
 }
