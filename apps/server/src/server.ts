@@ -1,3 +1,5 @@
+import { SCAN_TIMEOUT_MS } from '@word-finder/contract';
+
 import { createApp } from './app';
 import type { ServerConfig } from './config';
 import { openDatabase } from './database/database';
@@ -31,12 +33,17 @@ export async function startServer(
 
   async function stopServer(signal: NodeJS.Signals): Promise<void> {
     logger.info({ signal }, 'Shutting down');
+    // Without these listeners, a second signal terminates the process at once.
+    process.off('SIGINT', stopServer).off('SIGTERM', stopServer);
+    // `close` waits for busy connections, which would otherwise stay open after their response.
+    app.server.keepAliveTimeout = 1;
+    setTimeout(() => app.server.closeAllConnections(), SCAN_TIMEOUT_MS).unref();
+
     await Promise.all([app.close(), stopScheduler()]);
     await recognizer.close();
     await database.destroy();
   }
-  process.once('SIGINT', stopServer);
-  process.once('SIGTERM', stopServer);
+  process.on('SIGINT', stopServer).on('SIGTERM', stopServer);
 
   return url;
 }

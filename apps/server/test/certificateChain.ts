@@ -1,4 +1,4 @@
-import { generateKeyPairSync } from 'node:crypto';
+import { generateKeyPairSync, sign } from 'node:crypto';
 
 import { SignJWT } from 'jose';
 import { KJUR } from 'jsrsasign';
@@ -33,7 +33,7 @@ export function createCertificateChain(ocspUrl) {
 function issueCertificate(commonName, extensions, issuer) {
   const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const subject = { str: `/CN=${commonName}` };
-  const certificate = new KJUR.asn1.x509.Certificate({
+  const fields = {
     serial: { int: 1 },
     subject,
     issuer: issuer?.subject ?? subject,
@@ -42,7 +42,13 @@ function issueCertificate(commonName, extensions, issuer) {
     sbjpubkey: publicKey.export({ type: 'spki', format: 'pem' }),
     ext: extensions,
     sigalg: 'SHA256withECDSA',
-    cakey: (issuer?.privateKey ?? privateKey).export({ type: 'pkcs8', format: 'pem' }),
+  };
+  // jsrsasign's own ECDSA takes seconds under Jest.
+  const unsignedBytes = Buffer.from(new KJUR.asn1.x509.TBSCertificate(fields).tohex(), 'hex');
+  const signature = sign('sha256', unsignedBytes, issuer?.privateKey ?? privateKey);
+  const certificate = new KJUR.asn1.x509.Certificate({
+    ...fields,
+    sighex: signature.toString('hex'),
   });
   return { subject, privateKey, certificate: Buffer.from(certificate.tohex(), 'hex') };
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createImageBase64 } from './images';
 
-/** Creates one install of the app. `post(path, body)` resolves to `{ status, headers, body }`. */
+/** Creates one install of the app. `post(path, body)` resolves to `{ status, body }`. */
 export function createTestClient(post) {
   const installId = randomUUID();
   const postAsInstall = (path, fields) => post(path, { installId, utcOffsetMinutes: 0, ...fields });
@@ -31,13 +31,15 @@ export function createTestClient(post) {
 }
 
 export function createHttpClient(serverUrl, signal) {
-  return createTestClient(async (path, body) => {
-    const response = await fetch(serverUrl + path, {
-      method: 'POST',
-      headers: { 'content-type': 'application/json' },
-      body: JSON.stringify(body),
-      signal,
-    });
-    return { status: response.status, body: await response.json() };
+  return createTestClient((path, body) => postJson(serverUrl + path, body, signal));
+}
+
+export async function postJson(url, body, signal) {
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(body),
+    signal,
   });
+  return { status: response.status, body: await response.json() };
 }

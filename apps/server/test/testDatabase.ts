@@ -7,7 +7,6 @@ import { createDatabaseIfMissing, describeConnectionError } from '../dev/databas
 export async function createTestDatabase(): Promise<string> {
   const url = new URL(readDevelopmentConfig().DATABASE_URL);
   url.pathname = `/word_finder_test_${randomBytes(8).toString('hex')}`;
-  url.searchParams.set('options', '-c synchronous_commit=off');
   try {
     await createDatabaseIfMissing(url.href);
   } catch (error) {

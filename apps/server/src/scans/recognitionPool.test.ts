@@ -14,18 +14,18 @@ afterEach(() => pool.close());
 
 test('runs the real recognition in a worker thread', async () => {
   pool = createRecognitionPool(1);
-  server.dependencies.recognizer = pool;
   const blankImage = await sharp({
     create: { width: 600, height: 600, channels: 3, background: 'white' },
   })
     .jpeg()
     .toBuffer();
 
-  const response = await server
-    .createClient()
-    .requestScan({ imageBase64: blankImage.toString('base64') });
+  const result = await pool.recognizeBoard(
+    { imageBytes: blankImage, language: 'en' },
+    new AbortController().signal,
+  );
 
-  expect(response.body.code).toBe('board_unreadable');
+  expect(result).toEqual({ status: 'refused', reason: 'noBoard' });
 });
 
 describe('with one fake worker', () => {
