@@ -7,6 +7,7 @@ const DATASET_LOADERS: Record<string, () => Promise<DatasetEvaluator>> = {
   daily: async () => (await import('./daily')).evaluateDaily,
   photos: async () => (await import('./photos')).evaluatePhotos,
   plays: async () => (await import('./plays')).evaluatePlays,
+  requests: async () => (await import('./requests')).evaluateRequests,
   scores: async () => (await import('./scores')).evaluateScores,
 };
 

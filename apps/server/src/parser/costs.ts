@@ -4,38 +4,39 @@
  */
 export const COSTS = {
   // Skipping a word.
-  punctuation: 0.5,
-  filler: 2,
-  punctuationInClause: 4,
+  punctuation: 5,
+  filler: 20,
+  punctuationInClause: 40,
   /** Exceeds the cost of a list member, so that "a" in "with e and a" is never discarded. */
-  singleLetterFiller: 5,
-  danglingPreposition: 9,
+  singleLetterFiller: 50,
+  danglingPreposition: 90,
   /** A whole constraint that no filter expresses: "rhymes with cat". */
-  unsupportedClause: 3,
-  unrecognizedWord: 20,
+  unsupportedClause: 30,
+  unrecognizedWord: 200,
 
   // Reading a word as a keyword.
-  typo: 3,
-  shortWordTypo: 7,
+  typo: 30,
+  shortWordTypo: 70,
 
   // Reading a word as letters.
-  ambiguousLetter: 1,
-  sequence: 2,
-  unlikelyLetter: 4,
-  unlikelySequence: 6,
-  conjunctionBeforeVerb: 8,
-  keywordSequence: 12,
+  ambiguousLetter: 10,
+  sequence: 20,
+  unlikelyLetter: 40,
+  unlikelySequence: 60,
+  conjunctionBeforeVerb: 80,
+  keywordSequence: 120,
   /** The first of two adjacent unknown words, as in "with high score". */
-  sequenceInProse: 32,
+  sequenceInProse: 320,
 
   // Choosing between constructions.
-  clause: 0.125,
-  tieBreaker: 0.25,
-  listComma: 1,
-  blankCount: 1.5,
-  uncommonForm: 2,
-  rareForm: 3,
+  clause: 1,
+  tieBreaker: 2,
+  hyphenWildcard: 8,
+  listComma: 10,
+  blankCount: 15,
+  uncommonForm: 20,
+  rareForm: 30,
   /** Letters without a verb or a preposition. */
-  bareLetters: 5,
-  lastResort: 10,
+  bareLetters: 50,
+  lastResort: 100,
 } as const;

@@ -1,30 +1,57 @@
 import type { ParseResponse } from '@word-finder/contract';
 import type { LanguageCode } from '@word-finder/engine/rules';
 
-import type { Constraint } from './constraint';
 import { findSegments, type Segment } from './grammar/segments';
 import { isWordSearch } from './isWordSearch';
 import { splitCompound } from './lattice/compounds';
-import { buildLattice } from './lattice/lattice';
+import { buildLattice, type Lattice } from './lattice/lattice';
+import { hasReading } from './lattice/reading';
 import { tokenizeText, type Token } from './lattice/tokenize';
 import { resolveSearch } from './resolution/resolveSearch';
 import { summarizeFilters } from './summarizeFilters';
 import { selectVocabulary } from './vocabulary/selectVocabulary';
 
+/** Within the length limit, only a text of single characters has more words and symbols. */
+const MAX_TOKEN_COUNT = 120;
+
 function listUnrecognizedWords(
   tokens: Token[],
-  segments: Segment[],
-  unresolvedConstraints: Constraint[],
+  lattice: Lattice,
+  failedSegments: Segment[],
 ): string[] {
-  const words = segments
+  const words = tokens
     .filter(
-      ({ constraints }) =>
-        constraints?.some((item) => unresolvedConstraints.includes(item)) ?? true,
+      (_, index) =>
+        hasReading(lattice[index], ['unknown']) ||
+        failedSegments.some(({ start, end }) => index >= start && index < end),
     )
-    .flatMap(({ start, end }) => tokens.slice(start, end))
     .map(({ text }) => text);
   // The parts of a compound share one text.
   return words.filter((word, index) => word !== ',' && word !== words[index - 1]);
+}
+
+function buildResponse(
+  tokens: Token[],
+  lattice: Lattice,
+  segments: Segment[],
+): ParseResponse | null {
+  const { filters, rack, unresolvedConstraints } = resolveSearch(
+    segments.flatMap(({ constraints }) => constraints ?? []),
+  );
+  const failedSegments = segments.filter(
+    ({ constraints }) =>
+      !constraints || constraints.some((item) => unresolvedConstraints.includes(item)),
+  );
+  const unrecognizedWords = listUnrecognizedWords(tokens, lattice, failedSegments);
+  const clauses = segments.filter(({ constraints }) =>
+    constraints?.some(({ type }) => type !== 'mode'),
+  );
+
+  const isEmpty = filters.length === 0 && !rack;
+  if (isEmpty || !isWordSearch(lattice, clauses.length, unrecognizedWords.length)) {
+    return null;
+  }
+  return { ...summarizeFilters(filters), filters, ...(rack && { rack }), unrecognizedWords };
 }
 
 /**
@@ -34,6 +61,9 @@ function listUnrecognizedWords(
  */
 export function parseRequest(text: string, language: LanguageCode): ParseResponse | null {
   const typedTokens = tokenizeText(text);
+  if (typedTokens.length > MAX_TOKEN_COUNT) {
+    return null;
+  }
   const vocabulary = selectVocabulary(
     typedTokens.map(({ key }) => key),
     language,
@@ -41,20 +71,5 @@ export function parseRequest(text: string, language: LanguageCode): ParseRespons
   const tokens = typedTokens.flatMap((token) => splitCompound(token, vocabulary));
   const lattice = buildLattice({ tokens, vocabulary, language });
   const segments = findSegments(lattice);
-  const { filters, rack, unresolvedConstraints } = resolveSearch(
-    segments.flatMap(({ constraints }) => constraints ?? []),
-  );
-  const unrecognizedWords = listUnrecognizedWords(tokens, segments, unresolvedConstraints);
-
-  const clauseCount = segments.filter(({ constraints }) =>
-    constraints?.some(({ type }) => type !== 'mode'),
-  ).length;
-
-  if (
-    (filters.length === 0 && !rack) ||
-    !isWordSearch(lattice, clauseCount, unrecognizedWords.length)
-  ) {
-    return null;
-  }
-  return { ...summarizeFilters(filters), filters, ...(rack && { rack }), unrecognizedWords };
+  return segments && buildResponse(tokens, lattice, segments);
 }

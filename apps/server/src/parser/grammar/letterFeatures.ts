@@ -104,6 +104,7 @@ const soleClassMembers = map(
       letterClass: onlyClass,
     }),
     sequence({ letterClass: onlyClass }, optional('be'), { list: letterList }),
+    sequence({ letterClass: bareClass }, { list: letterList }, 'only'),
     sequence(
       'only',
       optional('with', 'have', 'contain', 'use'),
@@ -147,7 +148,7 @@ const onlyLetters = map(
     sequence('only', optional('make'), optional('with', 'have', 'contain', 'use', 'from'), {
       letters: permittedLetters,
     }),
-    sequence({ letters: classNoun }, 'only'),
+    sequence({ letters: permittedLetters }, 'only'),
     sequence('all', { letters: 'consonant' }),
   ),
   ({ letters }): Feature => ({

@@ -1,6 +1,6 @@
 import { removeDuplicateLetters, removeLetters } from '../constraint';
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, repeat, sequence } from './combinators';
+import { flag, map, oneOf, optional, penalize, repeat, sequence } from './combinators';
 import type { Rule } from './rule';
 
 type Connective = 'comma' | 'and' | 'or' | 'nor';
@@ -36,7 +36,7 @@ const redundantlyDoubledGroup = map(sequence('double', { group: joinedGroup }), 
   /^(.)\1$/.test(group.letters) ? group : null,
 );
 
-const group = oneOf(doubledGroup, redundantlyDoubledGroup, spelledGroup, joinedGroup);
+const group = oneOf(spelledGroup, doubledGroup, redundantlyDoubledGroup, joinedGroup);
 const memberNoun = oneOf('letter', 'sequence', penalize(classNoun, COSTS.ambiguousLetter));
 
 const member = oneOf(
@@ -146,8 +146,4 @@ export const letterClass: Rule<string> = oneOf(
 
 export const letterNoun = oneOf('letter', 'letters');
 
-/** Matches an optional negation. The value is whether one is present. */
-export const negation: Rule<boolean> = map(
-  optional('not', penalize('nor', COSTS.ambiguousLetter)),
-  (keyword) => keyword !== undefined,
-);
+export const negation = flag('not', penalize('nor', COSTS.ambiguousLetter));

@@ -82,8 +82,8 @@ const member = oneOf(
 
 /** A later member may be a bare number: "position 2 or 4". */
 const laterMember = oneOf(
-  member,
-  map(penalize(cardinalIndex, COSTS.ambiguousLetter), (index) => [index]),
+  penalize(member, COSTS.tieBreaker),
+  map(penalize(cardinalIndex, COSTS.tieBreaker), (index) => [index]),
 );
 
 const firstMember = oneOf(

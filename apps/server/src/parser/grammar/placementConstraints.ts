@@ -1,4 +1,5 @@
 import { MAX_WORD_LENGTH } from '@word-finder/engine/rules';
+import type { WordShape } from '@word-finder/engine/search';
 
 import { concatAll, getNegation, type Constraint } from '../constraint';
 import { isDisjunction, type LetterList } from './letters';
@@ -14,6 +15,14 @@ export type Subject =
 
 /** A longer word before a position is prose: "the movie starts at 8". */
 const MAX_INNER_SEQUENCE_LENGTH = 3;
+
+/** The shape of a word with the same letter at two indexes. */
+const EQUAL_LETTER_SHAPES = new Map<string, WordShape>([
+  ['0,-1', 'sameFirstAndLastLetter'],
+  ['-1,0', 'sameFirstAndLastLetter'],
+  ['0,1', 'startsWithDoubleLetter'],
+  ['-2,-1', 'endsWithDoubleLetter'],
+]);
 
 function isEdge(location: Location): boolean {
   return location === FIRST_INDEX || location === LAST_INDEX;
@@ -118,9 +127,8 @@ export function placeSubject(
     return null;
   }
   if (subject.type === 'sameLetter') {
-    return locations.length === 2 && locations.every(isEdge)
-      ? [{ type: 'shape', shape: 'sameFirstAndLastLetter', ...getNegation(isNegated) }]
-      : null;
+    const shape = EQUAL_LETTER_SHAPES.get(locations.join());
+    return shape ? [{ type: 'shape', shape, ...getNegation(isNegated) }] : null;
   }
   if (subject.type === 'list') {
     const { list } = subject;

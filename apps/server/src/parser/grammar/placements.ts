@@ -69,10 +69,10 @@ const subject: Rule<Subject> = oneOf(
 );
 
 const possession = oneOf('with', 'have', 'contain');
-const trailingColor = optional(map(sequence(optional('be'), { color }), (match) => match.color));
+const predicateColor = map(sequence(optional('be'), { color }), (match) => match.color);
 
 /** The words before a placement. The value tells whether they assert or deny the letters. */
-const introduction: Rule<'present' | 'absent' | undefined> = optional(
+const introduction = optional(
   map(possession, () => 'present' as const),
   map(
     oneOf(
@@ -105,7 +105,7 @@ const locationThenSubject = sequence(
   optional('be', 'with', 'at', 'of'),
   { leadingColor: optional(color) },
   { subject },
-  { trailingColor },
+  { trailingColor: optional(predicateColor) },
 );
 
 /** "starts with st", "the second letter is not a vowel". */
@@ -154,12 +154,12 @@ const subjectThenLocation = sequence(
   { preposition: optional(sequence('verbFinalOrder', 'at')) },
   { leadingColor: optional(color) },
   { subject },
-  { middleColor: trailingColor },
+  { middleColor: optional(predicateColor) },
   optional('be'),
   { isNegated: negation },
   optional('be'),
   { target: trailingTarget },
-  { trailingColor: penalize(trailingColor, (value) => (value ? COSTS.ambiguousLetter : 0)) },
+  { trailingColor: optional(penalize(predicateColor, COSTS.ambiguousLetter)) },
 );
 
 /** Without a preposition, the word before the verb of "animals starting with z" is no prefix. */

@@ -74,6 +74,9 @@ const noOtherClassMembers = map(
   ({ letters }): Constraint[] => [{ type: 'excludesUnconfirmed', letters }],
 );
 
+/** The "only" of "only words with q" restricts nothing further. */
+const onlyWords = map(sequence('only', 'word'), (): Constraint[] => []);
+
 /** "4 letters or 6 letters". `mergeFilters` unites disjoint lengths. */
 const lengthChoice = map(
   sequence({ first: present }, 'or', { second: present }),
@@ -88,5 +91,6 @@ export const presenceClause: Rule<Constraint[]> = oneOf(
   penalize(verbFinal, COSTS.ambiguousLetter),
   trailingDenial,
   noOtherClassMembers,
+  onlyWords,
   lengthChoice,
 );

@@ -1,15 +1,16 @@
 import type { Constraint } from '../constraint';
 import { COSTS } from '../costs';
 import { getFillerCost, type Lattice } from '../lattice/lattice';
-import type { Reading, Terminal } from '../lattice/reading';
-import { createChart, type Chart, type Match } from './chart';
+import { hasReading, type Reading, type Terminal } from '../lattice/reading';
+
 import { oneOf, optional, penalize, sequence } from './combinators';
+import type { Match } from './match';
 import { patternClause } from './patterns';
 import { placementClause } from './placements';
 import { presenceClause } from './presence';
 import { puzzleClause } from './puzzles';
 import { rackClause } from './racks';
-import { matchRule } from './rule';
+import { createChart, isOverStepLimit, matchRule, type Chart } from './rule';
 
 /** The tokens from `start` up to the exclusive `end`, and their meaning. */
 export interface Segment {
@@ -33,7 +34,7 @@ const SEPARATOR_COSTS: Partial<Record<Terminal, number>> = {
   anyOrder: COSTS.filler,
   anyLetter: COSTS.filler,
   required: COSTS.filler,
-  only: COSTS.danglingPreposition,
+
   with: COSTS.danglingPreposition,
   from: COSTS.danglingPreposition,
   have: COSTS.danglingPreposition,
@@ -42,6 +43,9 @@ const SEPARATOR_COSTS: Partial<Record<Terminal, number>> = {
   possess: COSTS.danglingPreposition,
   rack: COSTS.danglingPreposition,
 };
+
+/** No clause starts at an index that costs this much more to reach than a later one. */
+const MAX_COST_DEFICIT = 2 * COSTS.filler;
 
 const clause = penalize(
   oneOf(placementClause, patternClause, rackClause, presenceClause, puzzleClause),
@@ -61,13 +65,16 @@ function listMatches(
   chart: Chart,
   start: number,
 ): Match<Segment['constraints']>[] {
+  const unsupportedMatches = hasReading(lattice[start], ['unsupported'])
+    ? matchRule(unsupportedClause, chart, start)
+    : [];
   return [
     ...matchRule(clause, chart, start),
     ...lattice[start].flatMap((reading) => {
       const cost = getSeparatorCost(lattice, start, reading);
       return cost === null ? [] : [{ end: reading.end, cost, value: [] }];
     }),
-    ...matchRule(unsupportedClause, chart, start).map(({ end, cost }) => ({
+    ...unsupportedMatches.map(({ end, cost }) => ({
       end,
       cost: cost + COSTS.unsupportedClause,
       value: null,
@@ -76,24 +83,34 @@ function listMatches(
   ];
 }
 
-/** Divides `lattice` into the sequence of segments with the lowest total cost (Viterbi). */
-export function findSegments(lattice: Lattice): Segment[] {
+/**
+ * Divides `lattice` into the sequence of segments with the lowest total cost, by a Viterbi search
+ * with beam pruning. Returns `null` for a text too ambiguous to parse within the step limit.
+ */
+export function findSegments(lattice: Lattice): Segment[] | null {
   const chart = createChart(lattice);
-  const firstSegments: Segment[] = [];
-  const remainingCosts = [...lattice.map(() => Infinity), 0];
+  // By end index: the lowest cost of the tokens before it, and the last segment of that parse.
+  const costs = [0, ...lattice.map(() => Infinity)];
+  const lastSegments: Segment[] = [];
 
-  for (let start = lattice.length - 1; start >= 0; start -= 1) {
+  for (let start = 0; start < lattice.length; start += 1) {
+    if (costs[start] > Math.min(...costs.slice(start)) + MAX_COST_DEFICIT) {
+      continue;
+    }
     for (const { end, cost, value } of listMatches(lattice, chart, start)) {
-      if (cost + remainingCosts[end] < remainingCosts[start]) {
-        remainingCosts[start] = cost + remainingCosts[end];
-        firstSegments[start] = { start, end, constraints: value };
+      if (costs[start] + cost < costs[end]) {
+        costs[end] = costs[start] + cost;
+        lastSegments[end] = { start, end, constraints: value };
       }
+    }
+    if (isOverStepLimit(chart)) {
+      return null;
     }
   }
 
   const segments: Segment[] = [];
-  for (let start = 0; start < lattice.length; start = firstSegments[start].end) {
-    segments.push(firstSegments[start]);
+  for (let end = lattice.length; end > 0; end = lastSegments[end].start) {
+    segments.unshift(lastSegments[end]);
   }
   return segments;
 }

@@ -1,9 +1,49 @@
 import { COSTS } from '../costs';
 import { getSenseTypes } from '../vocabulary/vocabulary';
-import { foldLetters, hasReading, type Reading, type Sentence } from './reading';
+import { foldLetters, hasReading, type Reading, type Sentence, type Terminal } from './reading';
 
 const MAX_AFFIX_LENGTH = 4;
 const MAX_KEYWORD_AFFIX_LENGTH = 3;
+const STRONG_INTRODUCTIONS: Terminal[] = [
+  'with',
+  'at',
+  'of',
+  'from',
+  'contain',
+  'anagram',
+  'guess',
+  'start',
+  'end',
+  'or',
+  'rack',
+];
+const INTRODUCTIONS: Terminal[] = [
+  ...STRONG_INTRODUCTIONS,
+  'be',
+  'have',
+  'possess',
+  'use',
+  'without',
+  'not',
+  'only',
+  'gray',
+  'excluded',
+  'word',
+  'letters',
+  'sequence',
+  'honeycomb',
+  'pangram',
+];
+const NOUN_PHRASE_OPENERS: Terminal[] = [
+  'same',
+  'different',
+  'letter',
+  'letters',
+  'vowel',
+  'consonant',
+  'position',
+  'blank',
+];
 const PLURAL_SUFFIXES = ['s', 'es', 'er'];
 
 /** Returns whether the token at `index` is in uppercase within a text that is not. */
@@ -11,8 +51,42 @@ export function isEmphasized({ tokens }: Sentence, index: number): boolean {
   return /^\p{Lu}+$/u.test(tokens[index].text) && tokens.some(({ text }) => /^\p{Ll}/u.test(text));
 }
 
+function isKeyword({ vocabulary }: Sentence, word: string): boolean {
+  return getSenseTypes(vocabulary, word).some((type) => type !== 'letterName');
+}
+
+/** A keyword or a long word stands for its letters only where a clause expects letters. */
+function canBeLetters(sentence: Sentence, keywords: Reading[][], index: number): boolean {
+  const { tokens } = sentence;
+  const { kind, key } = tokens[index];
+  const [previous, current, next] = [keywords[index - 1], keywords[index], keywords[index + 1]];
+  if (kind !== 'word' || tokens[index - 1]?.text === ':' || isEmphasized(sentence, index)) {
+    return true;
+  }
+
+  if (isKeyword(sentence, key)) {
+    const isDeterminer =
+      hasReading(current, ['article', 'number']) && hasReading(next, NOUN_PHRASE_OPENERS);
+    const isShort = key.length <= MAX_KEYWORD_AFFIX_LENGTH;
+    return (
+      !isDeterminer &&
+      hasReading(previous, isShort ? INTRODUCTIONS : STRONG_INTRODUCTIONS) &&
+      (isShort || !hasReading(current, ['number']))
+    );
+  }
+  if (key.length <= MAX_AFFIX_LENGTH) {
+    return true;
+  }
+  const isAdverb = hasReading(previous, ['start', 'end']) && hasReading(next, ['with', 'at']);
+  const startsClause = tokens[index - 1]?.kind !== 'word';
+  return (
+    !isAdverb &&
+    (startsClause || hasReading(previous, INTRODUCTIONS) || hasReading(next, ['anagram']))
+  );
+}
+
 function getJoinedLettersCost(sentence: Sentence, keywords: Reading[][], index: number): number {
-  const { tokens, vocabulary } = sentence;
+  const { tokens } = sentence;
   const { kind, key } = tokens[index];
   if (kind !== 'word' || isEmphasized(sentence, index)) {
     return 0;
@@ -30,7 +104,7 @@ function getJoinedLettersCost(sentence: Sentence, keywords: Reading[][], index: 
   if (key.length <= MAX_KEYWORD_AFFIX_LENGTH && hasReading(keywords[index], ['with'])) {
     return COSTS.danglingPreposition;
   }
-  if (getSenseTypes(vocabulary, key).some((type) => type !== 'letterName')) {
+  if (isKeyword(sentence, key)) {
     return key.length > MAX_KEYWORD_AFFIX_LENGTH ? COSTS.keywordSequence : COSTS.unlikelySequence;
   }
   return key.length > MAX_AFFIX_LENGTH ? COSTS.unlikelySequence : COSTS.sequence;
@@ -56,19 +130,18 @@ export function findJoinedLetterReadings(
   keywords: Reading[][],
   index: number,
 ): Reading[] {
-  const { kind, text } = sentence.tokens[index];
+  const { text } = sentence.tokens[index];
   const letters = foldLetters(text, sentence.language);
-  const isNoun =
-    kind === 'word' &&
-    text.length > MAX_AFFIX_LENGTH &&
-    hasReading(keywords[index - 1], ['article']);
-  if (!letters || letters.length === 1 || isNoun) {
+  if (!letters || letters.length === 1) {
     return [];
   }
 
   const end = index + 1;
-  const cost = getJoinedLettersCost(sentence, keywords, index);
-  const readings: Reading[] = [{ type: 'joinedLetters', end, cost, value: letters }];
+  const readings: Reading[] = [];
+  if (canBeLetters(sentence, keywords, index)) {
+    const cost = getJoinedLettersCost(sentence, keywords, index);
+    readings.push({ type: 'joinedLetters', end, cost, value: letters });
+  }
   const pluralLetter = findPluralLetter(sentence, text.toLowerCase());
   if (pluralLetter) {
     readings.push({ type: 'pluralLetter', end, cost: COSTS.ambiguousLetter, value: pluralLetter });

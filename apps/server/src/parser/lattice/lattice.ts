@@ -18,6 +18,8 @@ const FILLER_TYPES: Terminal[] = [
   'at',
   'of',
   'word',
+  // Reported as unrecognized, but without ending the clause around it.
+  'unknown',
 ];
 const MIN_FILLER_TYPO_LENGTH = 6;
 
@@ -26,6 +28,7 @@ export function buildLattice(sentence: Sentence): Lattice {
   const spelledLetters = findSpelledLetterReadings(sentence, keywords);
   const isQuestion = keywords.some((readings) => hasReading(readings, ['question']));
 
+  let coveredEnd = 0;
   return keywords.map((keywordReadings, index) => {
     const readings = [
       ...keywordReadings,
@@ -35,6 +38,11 @@ export function buildLattice(sentence: Sentence): Lattice {
         ({ type, value }) => !(isQuestion && type === 'trailingBlank' && value.length === 1),
       ),
     ];
+    coveredEnd = Math.max(coveredEnd, ...readings.map(({ end }) => end));
+    if (coveredEnd === index) {
+      coveredEnd += 1;
+      readings.push({ type: 'unknown', end: coveredEnd, cost: 0, value: '' });
+    }
     if (sentence.vocabulary.hasVerbFinalClauses) {
       readings.push({ type: 'verbFinalOrder', end: index, cost: 0, value: '' });
     }

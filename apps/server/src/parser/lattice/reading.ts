@@ -12,6 +12,7 @@ import type { Token } from './tokenize';
  * - `typedPattern` and `typedRack`: the two readings of a word such as "ca?".
  * - `trailingBlank`: a question mark that is more likely punctuation than a blank.
  * - `verbFinalOrder`: matches no token, and only in a language with verb-final clauses.
+ * - `unknown`: a token that no other reading covers.
  */
 export type Terminal =
   | SenseType
@@ -27,7 +28,8 @@ export type Terminal =
   | 'trailingBlank'
   | 'comma'
   | 'sentenceEnd'
-  | 'verbFinalOrder';
+  | 'verbFinalOrder'
+  | 'unknown';
 
 /** One interpretation of the tokens from a start index up to the exclusive index `end`. */
 export interface Reading {

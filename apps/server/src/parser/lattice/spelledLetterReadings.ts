@@ -90,6 +90,19 @@ function readLetter(sentence: Sentence, keywords: Reading[][], index: number): L
   };
 }
 
+/** Returns the runs from `start`. Only the words at their edges can belong to another clause. */
+function listRuns(letters: (Letter | null)[], start: number): Letter[][] {
+  const run: Letter[] = [];
+  for (let letter = letters[start]; letter; letter = letters[letter.end]) {
+    if (run.push(letter) > MAX_RUN_LENGTH) {
+      return [];
+    }
+  }
+  return [...new Set([1, 2, run.length - 2, run.length - 1, run.length])]
+    .filter((length) => length > 0 && length <= run.length)
+    .map((length) => run.slice(0, length));
+}
+
 function readRun(run: Letter[], previous: Letter | null | undefined): Reading {
   const value = run.map((letter) => letter.value).join('');
   const isDigraphName = run.length === 1 && value.length > 1;
@@ -109,22 +122,13 @@ export function findSpelledLetterReadings(sentence: Sentence, keywords: Reading[
     if (!first) {
       return [];
     }
-    const run = [first];
-    for (let next = letters[first.end]; next && run.length < MAX_RUN_LENGTH;) {
-      run.push(next);
-      next = letters[next.end];
-    }
-    // Only the words at the edges of a run can belong to a neighboring clause.
-    const lengths = new Set([1, 2, run.length - 2, run.length - 1, run.length]);
     const nameCost = hasReading(keywords[index], ['of', 'and'])
       ? COSTS.unlikelyLetter
       : COSTS.ambiguousLetter;
     const cost = first.form === 'typed' ? 0 : nameCost;
     return [
       { type: 'singleLetter', end: first.end, cost, value: first.value },
-      ...[...lengths]
-        .filter((length) => length > 0 && length <= run.length)
-        .map((length) => readRun(run.slice(0, length), letters[index - 1])),
+      ...listRuns(letters, index).map((run) => readRun(run, letters[index - 1])),
     ];
   });
 }

@@ -1,5 +1,6 @@
 import { BLANK } from '@word-finder/engine/rules';
 
+import { COSTS } from '../costs';
 import { foldLetters, type Reading, type Sentence, type Terminal } from './reading';
 import type { Token } from './tokenize';
 
@@ -74,7 +75,18 @@ function readToken({ tokens, language }: Sentence, index: number): TerminalValue
 
 /** Returns the readings of the digits, punctuation, affix or typed pattern at `index`. */
 export function findSymbolReadings(sentence: Sentence, index: number): Reading[] {
+  // The hyphens of "r-e-t-a-w" are almost as likely to be separators as wildcards.
+  const wildcardCost = sentence.tokens[index].text === '-' ? COSTS.hyphenWildcard : 0;
   return Object.entries(readToken(sentence, index)).flatMap(([type, value]) =>
-    value === null ? [] : [{ type: type as Terminal, end: index + 1, cost: 0, value }],
+    value === null
+      ? []
+      : [
+          {
+            type: type as Terminal,
+            end: index + 1,
+            cost: type === 'wildcard' ? wildcardCost : 0,
+            value,
+          },
+        ],
   );
 }

@@ -2,6 +2,7 @@ import { BLANK, MAX_WORD_LENGTH } from '@word-finder/engine/rules';
 import { HONEYCOMB_LETTER_COUNT, MIN_HONEYCOMB_LENGTH } from '@word-finder/engine/search';
 
 import { hasMode, removeDuplicateLetters, selectConstraints, type Constraint } from '../constraint';
+import { mergeLengths } from './mergeFilters';
 
 const HONEYCOMB_WORD_LENGTHS = Array.from(
   { length: MAX_WORD_LENGTH - MIN_HONEYCOMB_LENGTH + 1 },
@@ -10,7 +11,7 @@ const HONEYCOMB_WORD_LENGTHS = Array.from(
 
 /**
  * Replaces the letters and the center letter of a honeycomb puzzle with the filters of its rules.
- * Seven distinct letters with a middle letter and no length are a honeycomb even if it is not named.
+ * Seven distinct letters with a middle letter and no exact length are a honeycomb, even if unnamed.
  */
 export function resolveHoneycomb(constraints: Constraint[]): Constraint[] {
   const [outer, ...otherCandidates] = selectConstraints(constraints, 'rackCandidate')
@@ -31,7 +32,7 @@ export function resolveHoneycomb(constraints: Constraint[]): Constraint[] {
       ...selectConstraints(constraints, 'contains').map((filter) => filter.letters),
     ].join(''),
   );
-  const isImplied = center !== undefined && selectConstraints(constraints, 'length').length === 0;
+  const isImplied = center !== undefined && mergeLengths(constraints)?.length !== 1;
   const isNamed = hasMode(constraints, 'honeycomb', 'pangram');
   if (!isNamed && !(isImplied && letters.length === HONEYCOMB_LETTER_COUNT)) {
     return constraints;
