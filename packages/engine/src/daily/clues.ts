@@ -66,17 +66,17 @@ export function createHardModeClues(rows: readonly GuessRow[]): Clue[] {
   }));
 }
 
-export function satisfiesClues(
-  word: string,
-  clues: readonly Clue[],
-  maxViolationCount = 0,
-): boolean {
-  let violationCount = 0;
-  for (let index = 0; index < clues.length && violationCount <= maxViolationCount; index++) {
+/** Returns the index of the first clue from `startIndex` on that `word` violates, or -1. */
+export function findViolatedClue(word: string, clues: readonly Clue[], startIndex: number): number {
+  for (let index = startIndex; index < clues.length; index++) {
     const clue = clues[index];
     if (!clue.isAllowedByMask[getPositionMask(word, clue.letter)]) {
-      violationCount++;
+      return index;
     }
   }
-  return violationCount <= maxViolationCount;
+  return -1;
+}
+
+export function satisfiesClues(word: string, clues: readonly Clue[]): boolean {
+  return findViolatedClue(word, clues, 0) < 0;
 }

@@ -1,7 +1,7 @@
 import { listPuzzleWords } from './candidates';
-import { createAnswerClues, satisfiesClues } from './clues';
-import { COLOURS, type Colour } from './feedback';
-import { sumWeights } from './prior';
+import { createAnswerClues, findViolatedClue, satisfiesClues } from './clues';
+import { COLOURS, getPositionMask, MASK_COUNT, type Colour } from './feedback';
+import { sumWeights, type WeightedWord } from './prior';
 import { isCompleteRow, type DailyPuzzle, type GuessRow } from './puzzle';
 import { selectHighest } from './selectHighest';
 
@@ -38,17 +38,36 @@ function applyColourChange(
   return rows.map((row, index) => (index === rowIndex ? { letters: row.letters, colours } : row));
 }
 
-/** Returns the change of one cell that gives the likeliest candidates, or `null` if none gives any. */
-export function findColourFix(puzzle: DailyPuzzle): ColourFix | null {
-  // A cell belongs to one clue, so only a word that violates at most one can become a candidate.
+/**
+ * A cell belongs to one clue, so one change can only admit the words that violate exactly one. Those
+ * that hold its letter in the same positions are admitted together.
+ */
+function groupNearMatches(puzzle: DailyPuzzle): WeightedWord[][] {
   const clues = createAnswerClues(puzzle.rows);
-  const nearMatches = listPuzzleWords(puzzle).filter(({ word }) => satisfiesClues(word, clues, 1));
+  const groups = new Map<number, WeightedWord[]>();
+  listPuzzleWords(puzzle).forEach((entry) => {
+    const clueIndex = findViolatedClue(entry.word, clues, 0);
+    if (clueIndex >= 0 && findViolatedClue(entry.word, clues, clueIndex + 1) < 0) {
+      const key = clueIndex * MASK_COUNT + getPositionMask(entry.word, clues[clueIndex].letter);
+      const group = groups.get(key) ?? [];
+      group.push(entry);
+      groups.set(key, group);
+    }
+  });
+  return [...groups.values()];
+}
 
+/**
+ * Returns the change of one cell that gives the likeliest candidates, or `null` if none gives any.
+ * `puzzle` must have no candidate.
+ */
+export function findColourFix(puzzle: DailyPuzzle): ColourFix | null {
+  const groups = groupNearMatches(puzzle);
   const outcomes = puzzle.rows.flatMap(listColourChanges).map((change) => {
-    const changedClues = createAnswerClues(applyColourChange(puzzle.rows, change));
+    const clues = createAnswerClues(applyColourChange(puzzle.rows, change));
     return {
       change,
-      candidates: nearMatches.filter(({ word }) => satisfiesClues(word, changedClues)),
+      candidates: groups.filter((group) => satisfiesClues(group[0].word, clues)).flat(),
     };
   });
   const fixes = outcomes.filter(({ candidates }) => candidates.length > 0);
