@@ -65,6 +65,12 @@ test.each([
   expect(parseFile(text)).toEqual({ words: WORDS, skippedLineCount: 1 });
 });
 
+test('skips a title and the column names below it', () => {
+  const text = `My word list\n\nword,definition\n${formatLines((word) => `${word},a thing`)}`;
+
+  expect(parseFile(text)).toEqual({ words: WORDS, skippedLineCount: 2 });
+});
+
 test('keeps the first word of an unsorted list', () => {
   const words = [...WORDS].reverse();
 

@@ -4,8 +4,8 @@ import type { Steps } from './steps';
 import { createWordLineParser, type WordLine, type WordLineParser } from './wordLine';
 import { WordListError } from './wordListError';
 import {
+  countHeaderLines,
   hasSpacedDefinitions,
-  isTitleLine,
   mayBePhrase,
   SAMPLE_LINE_COUNT,
 } from './wordListLayout';
@@ -29,17 +29,18 @@ export function* parseWordList(file: string, reference: Lexicon): Steps<ParsedWo
     );
   }
   const parseLine = createWordLineParser(reference.language);
-  const [firstLine, ...sample] = yield* readSampleLines(file, parseLine);
-  const titleLineNumber =
-    firstLine && isTitleLine(firstLine, sample, reference) ? firstLine.lineNumber : null;
+  const firstLines = yield* readSampleLines(file, parseLine);
+  const sample = firstLines.slice(countHeaderLines(firstLines, reference));
   const skipsPhrases = !hasSpacedDefinitions(sample);
+  const isEntry = (line: WordLine): boolean =>
+    line.lineNumber >= sample[0].lineNumber && !(skipsPhrases && mayBePhrase(line));
   const seenWords = new Set<string>();
   const result: ParsedWordList = { words: [], skippedLineCount: 0 };
   let lineNumber = 0;
 
   yield* readLines(file, (text) => {
     const line = parseLine(text, ++lineNumber);
-    if (line === null || lineNumber === titleLineNumber || (skipsPhrases && mayBePhrase(line))) {
+    if (line === null || !isEntry(line)) {
       result.skippedLineCount += text.trim() === '' ? 0 : 1;
     } else if (!seenWords.has(line.word)) {
       seenWords.add(line.word);
@@ -54,7 +55,7 @@ export function* parseWordList(file: string, reference: Lexicon): Steps<ParsedWo
   });
 
   if (result.words.length === 0) {
-    throw new WordListError('noWords', `No valid word in a word list of ${lineNumber} lines.`);
+    throw new WordListError('noWords', 'Invalid word list: no line starts with a valid word.');
   }
   return result;
 }

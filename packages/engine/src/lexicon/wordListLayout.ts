@@ -7,18 +7,34 @@ import type { WordLine } from './wordLine';
 
 export const SAMPLE_LINE_COUNT = 50;
 
-/** A shorter sample can be in alphabetical order by chance. */
-const MIN_SORTED_LINE_COUNT = 5;
+const MAX_HEADER_LINE_COUNT = 4;
+/** A shorter sample can be sorted or free of gaps by chance. */
+const MIN_REGULAR_LINE_COUNT = 5;
 
-/** `sample` holds the word lines that follow `firstLine`. */
-export function isTitleLine(firstLine: WordLine, sample: WordLine[], reference: Lexicon): boolean {
-  const isKnownWord = lookupWord(reference, firstLine.word) !== null;
-  const hasUniqueFormat = sample.every((line) => getFormat(line) !== getFormat(firstLine));
-  const isDetached = isFollowedByGap(firstLine, sample) || isOutOfOrder(firstLine, sample);
-  if (firstLine.description === '') {
+/** Returns how many of `firstLines`, the first word lines of a file, are titles or column names. */
+export function countHeaderLines(firstLines: WordLine[], reference: Lexicon): number {
+  const maxCount = Math.min(MAX_HEADER_LINE_COUNT, Math.floor(firstLines.length / 2));
+  for (let count = maxCount; count > 0; count--) {
+    const header = firstLines.slice(0, count);
+    const sample = firstLines.slice(count);
+    const bareWordCount = header.filter((line) => line.description === '').length;
+    if (bareWordCount <= 1 && header.every((line) => isTitleLine(line, sample, reference))) {
+      return count;
+    }
+  }
+  return 0;
+}
+
+function isTitleLine(candidate: WordLine, sample: WordLine[], reference: Lexicon): boolean {
+  const isKnownWord = lookupWord(reference, candidate.word) !== null;
+  const hasUniqueFormat = sample.every((line) => getFormat(line) !== getFormat(candidate));
+  const isDetached =
+    sample.length >= MIN_REGULAR_LINE_COUNT &&
+    (isFollowedByGap(candidate, sample) || isOutOfOrder(candidate, sample));
+  if (candidate.description === '') {
     return isDetached && (hasUniqueFormat || !isKnownWord);
   }
-  if (isKnownWord && hasMarkedHeadword(firstLine)) {
+  if (isKnownWord && hasMarkedHeadword(candidate)) {
     return isDetached && hasUniqueFormat;
   }
   return isDetached || hasUniqueFormat;
@@ -46,18 +62,16 @@ function isUppercase(text: string): boolean {
   return text === text.toUpperCase();
 }
 
-function isFollowedByGap(firstLine: WordLine, sample: WordLine[]): boolean {
+function isFollowedByGap(candidate: WordLine, sample: WordLine[]): boolean {
   return (
-    sample.length >= 2 &&
-    sample[0].lineNumber > firstLine.lineNumber + 1 &&
+    sample[0].lineNumber > candidate.lineNumber + 1 &&
     sample.every((line, index) => line.lineNumber === sample[0].lineNumber + index)
   );
 }
 
-function isOutOfOrder(firstLine: WordLine, sample: WordLine[]): boolean {
+function isOutOfOrder(candidate: WordLine, sample: WordLine[]): boolean {
   return (
-    sample.length >= MIN_SORTED_LINE_COUNT &&
-    firstLine.word > sample[0].word &&
+    candidate.word > sample[0].word &&
     sample.every((line, index) => index === 0 || sample[index - 1].word <= line.word)
   );
 }
