@@ -97,18 +97,32 @@ export function placeTiles(grid: Grid, placements: readonly Placement[]): Grid {
   return rows;
 }
 
-/** Returns the squares of the maximal run of tiles in `direction` that contains the occupied `square`. */
-export function findRun(grid: Grid, square: Square, direction: Direction): Square[] {
-  let distance = 0;
-  while (isOccupied(grid, offsetSquare(square, direction, distance - 1))) {
-    distance--;
+/** Returns the number of consecutive tiles before (`step` -1) or after (`step` 1) `square`. */
+export function countAdjacentTiles(
+  grid: Grid,
+  { row, col }: Square,
+  direction: Direction,
+  step: -1 | 1,
+): number {
+  let offset: number = step;
+  while (direction === 'across' ? grid[row][col + offset] : grid[row + offset]?.[col]) {
+    offset += step;
   }
+  return offset * step - 1;
+}
 
-  const run: Square[] = [];
-  let current = offsetSquare(square, direction, distance);
-  while (isOccupied(grid, current)) {
-    run.push(current);
-    current = offsetSquare(current, direction, 1);
-  }
-  return run;
+/** Returns the number of tiles on `grid` that a tile on `square` would join in `direction`. */
+export function countJoinedTiles(grid: Grid, square: Square, direction: Direction): number {
+  return (
+    countAdjacentTiles(grid, square, direction, -1) + countAdjacentTiles(grid, square, direction, 1)
+  );
+}
+
+/** Returns `square` and the consecutive tiles on both sides of it in `direction`. */
+export function findRun(grid: Grid, square: Square, direction: Direction): Square[] {
+  const leadingCount = countAdjacentTiles(grid, square, direction, -1);
+  const length = leadingCount + 1 + countAdjacentTiles(grid, square, direction, 1);
+  return Array.from({ length }, (_, index) =>
+    offsetSquare(square, direction, index - leadingCount),
+  );
 }

@@ -15,16 +15,19 @@ export function getPlayHints(
   layout: Layout,
 ): PlayHint[] {
   const hints: PlayHint[] = placements.length === RACK_SIZE ? [{ code: 'bingo' }] : [];
-  const coveredPremiums = placements
-    .map((placement) => getPremium(layout, placement))
-    .filter((premium) => premium !== null);
+  const counts = { tripleWord: 0, doubleWord: 0, tripleLetter: 0, doubleLetter: 0 };
 
-  PREMIUMS.forEach((premium) => {
-    const count = coveredPremiums.filter((covered) => covered === premium).length;
-    if (count > 0) {
-      hints.push({ code: 'premium', premium, count });
+  for (const placement of placements) {
+    const premium = getPremium(layout, placement);
+    if (premium !== null) {
+      counts[premium]++;
     }
-  });
+  }
+  for (const premium of PREMIUMS) {
+    if (counts[premium] > 0) {
+      hints.push({ code: 'premium', premium, count: counts[premium] });
+    }
+  }
   if (crossWords.length > 0) {
     hints.push({ code: 'crossWords', words: crossWords });
   }

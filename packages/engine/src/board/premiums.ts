@@ -6,18 +6,20 @@ export const PREMIUMS = ['tripleWord', 'doubleWord', 'tripleLetter', 'doubleLett
 
 export type Premium = (typeof PREMIUMS)[number];
 
-interface SquareType {
+export interface SquareType {
   premium: Premium | null;
   letterMultiplier: number;
   wordMultiplier: number;
 }
+
+export const PLAIN_SQUARE: SquareType = { premium: null, letterMultiplier: 1, wordMultiplier: 1 };
 
 const SQUARE_TYPES: Record<string, SquareType> = {
   T: { premium: 'tripleWord', letterMultiplier: 1, wordMultiplier: 3 },
   D: { premium: 'doubleWord', letterMultiplier: 1, wordMultiplier: 2 },
   t: { premium: 'tripleLetter', letterMultiplier: 3, wordMultiplier: 1 },
   d: { premium: 'doubleLetter', letterMultiplier: 2, wordMultiplier: 1 },
-  '.': { premium: null, letterMultiplier: 1, wordMultiplier: 1 },
+  '.': PLAIN_SQUARE,
 };
 
 export function getSquareType(layout: Layout, { row, col }: Square): SquareType {

@@ -1,12 +1,15 @@
 import { RACK_SIZE, type RuleSet } from '../rules/ruleSets';
 import { MIN_WORD_LENGTH } from '../rules/tiles';
 import {
+  countAdjacentTiles,
+  countJoinedTiles,
+  EMPTY_CELL,
   findRun,
-  getCell,
   getCellValue,
   getCrossDirection,
   isOccupied,
   isOnBoard,
+  offsetSquare,
   placeTiles,
   type Cell,
   type Direction,
@@ -15,7 +18,7 @@ import {
   type Square,
 } from './grid';
 import { getPlayHints, type PlayHint } from './hints';
-import { getSquareType } from './premiums';
+import { getSquareType, PLAIN_SQUARE } from './premiums';
 
 export interface ScoredTile extends Placement {
   value: number;
@@ -37,6 +40,7 @@ export interface ScoredPlay extends Square {
   word: string;
   /** The cells of the main word, those already on the board included. */
   cells: Cell[];
+  /** In reading order. */
   placements: Placement[];
   /** The main word, then the cross-words. */
   words: ScoredWord[];
@@ -45,73 +49,69 @@ export interface ScoredPlay extends Square {
   hints: PlayHint[];
 }
 
-function scoreWord(run: Square[], grid: Grid, nextGrid: Grid, ruleSet: RuleSet): ScoredWord {
+/** Scores the word in `direction` that consists of `placements` and the tiles of `grid` around them. */
+function scoreWord(
+  grid: Grid,
+  placements: readonly Placement[],
+  direction: Direction,
+  ruleSet: RuleSet,
+): ScoredWord {
+  const tiles: ScoredTile[] = [];
+  const leadingCount = countAdjacentTiles(grid, placements[0], direction, -1);
+  let { row, col } = offsetSquare(placements[0], direction, -leadingCount);
+  let placedCount = 0;
   let text = '';
   let letterSum = 0;
   let wordMultiplier = 1;
 
-  const tiles = run.map((square) => {
-    const cell = getCell(nextGrid, square);
+  while (placedCount < placements.length || grid[row]?.[col]) {
+    const placement = grid[row][col] === EMPTY_CELL ? placements[placedCount++] : null;
+    const cell = placement?.cell ?? grid[row][col];
+    const type = placement === null ? PLAIN_SQUARE : getSquareType(ruleSet.layout, placement);
+    const { letterMultiplier } = type;
     const value = getCellValue(cell, ruleSet);
-    const isNew = !isOccupied(grid, square);
-    let letterMultiplier = 1;
-    if (isNew) {
-      const squareType = getSquareType(ruleSet.layout, square);
-      letterMultiplier = squareType.letterMultiplier;
-      wordMultiplier *= squareType.wordMultiplier;
-    }
+    tiles.push({ row, col, cell, value, letterMultiplier, isNew: placement !== null });
     text += cell;
     letterSum += value * letterMultiplier;
-    return { row: square.row, col: square.col, cell, value, letterMultiplier, isNew };
-  });
+    wordMultiplier *= type.wordMultiplier;
+    if (direction === 'across') {
+      col++;
+    } else {
+      row++;
+    }
+  }
 
   return { word: text.toUpperCase(), tiles, wordMultiplier, score: letterSum * wordMultiplier };
 }
 
 /** The main word of a single placement is the longer of its two words. */
-function getMainDirection(nextGrid: Grid, placements: Placement[]): Direction {
+export function getMainDirection(grid: Grid, placements: readonly Square[]): Direction {
   const first = placements[0];
   const isAcross =
     placements.length > 1
       ? first.row === placements[1].row
-      : findRun(nextGrid, first, 'across').length >= findRun(nextGrid, first, 'down').length;
+      : countJoinedTiles(grid, first, 'across') >= countJoinedTiles(grid, first, 'down');
   return isAcross ? 'across' : 'down';
 }
 
-/**
- * Scores `placements` on `grid`, without checking the words against a lexicon.
- *
- * Returns `null` unless `placements` cover empty squares and all belong to one word.
- */
-export function scorePlay(
-  grid: Grid,
-  placements: Placement[],
-  ruleSet: RuleSet,
-): ScoredPlay | null {
-  return formsOneWord(grid, placements) ? describePlay(grid, placements, ruleSet) : null;
-}
-
-function formsOneWord(grid: Grid, placements: Placement[]): boolean {
-  const isVacant = (square: Square): boolean => isOnBoard(square) && !isOccupied(grid, square);
-  if (placements.length === 0 || !placements.every(isVacant)) {
-    return false;
-  }
-  const nextGrid = placeTiles(grid, placements);
-  const run = findRun(nextGrid, placements[0], getMainDirection(nextGrid, placements));
-  return run.length >= MIN_WORD_LENGTH && run.filter(isVacant).length === placements.length;
-}
-
-/** Like `scorePlay`, for `placements` that are known to form one word. */
+/** Requires `placements` to be in reading order and to form one word on empty squares. */
 export function describePlay(grid: Grid, placements: Placement[], ruleSet: RuleSet): ScoredPlay {
-  const nextGrid = placeTiles(grid, placements);
-  const direction = getMainDirection(nextGrid, placements);
-  const mainWord = scoreWord(findRun(nextGrid, placements[0], direction), grid, nextGrid, ruleSet);
-  const crossWords = placements
-    .map((placement) => findRun(nextGrid, placement, getCrossDirection(direction)))
-    .filter((run) => run.length >= MIN_WORD_LENGTH)
-    .map((run) => scoreWord(run, grid, nextGrid, ruleSet));
-  const words = [mainWord].concat(crossWords);
+  const direction = getMainDirection(grid, placements);
+  const crossDirection = getCrossDirection(direction);
+  const mainWord = scoreWord(grid, placements, direction, ruleSet);
   const bingoBonus = placements.length === RACK_SIZE ? ruleSet.bingoBonus : 0;
+  const words = [mainWord];
+  const crossWords: string[] = [];
+  let score = mainWord.score + bingoBonus;
+
+  for (const placement of placements) {
+    if (countJoinedTiles(grid, placement, crossDirection) > 0) {
+      const crossWord = scoreWord(grid, [placement], crossDirection, ruleSet);
+      words.push(crossWord);
+      crossWords.push(crossWord.word);
+      score += crossWord.score;
+    }
+  }
 
   return {
     row: mainWord.tiles[0].row,
@@ -122,11 +122,35 @@ export function describePlay(grid: Grid, placements: Placement[], ruleSet: RuleS
     placements,
     words,
     bingoBonus,
-    score: words.reduce((sum, { score }) => sum + score, bingoBonus),
-    hints: getPlayHints(
-      placements,
-      crossWords.map(({ word }) => word),
-      ruleSet.layout,
-    ),
+    score,
+    hints: getPlayHints(placements, crossWords, ruleSet.layout),
   };
+}
+
+function formsOneWord(grid: Grid, placements: readonly Placement[]): boolean {
+  const isVacant = (square: Square): boolean => isOnBoard(square) && !isOccupied(grid, square);
+  if (placements.length === 0 || !placements.every(isVacant)) {
+    return false;
+  }
+  const direction = getMainDirection(grid, placements);
+  const run = findRun(placeTiles(grid, placements), placements[0], direction);
+  return run.length >= MIN_WORD_LENGTH && run.filter(isVacant).length === placements.length;
+}
+
+/**
+ * Scores `placements` on `grid`, without checking the words against a lexicon.
+ *
+ * Returns `null` unless `placements` cover empty squares and all belong to one word.
+ */
+export function scorePlay(
+  grid: Grid,
+  placements: readonly Placement[],
+  ruleSet: RuleSet,
+): ScoredPlay | null {
+  const sortedPlacements = placements
+    .slice()
+    .sort((first, second) => first.row - second.row || first.col - second.col);
+  return formsOneWord(grid, sortedPlacements)
+    ? describePlay(grid, sortedPlacements, ruleSet)
+    : null;
 }

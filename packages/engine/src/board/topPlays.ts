@@ -12,7 +12,7 @@ export interface Play extends ScoredPlay {
   leave: Tile[];
 }
 
-const SCORE_VALUATION: Valuation = {
+export const SCORE_VALUATION: Valuation = {
   leaveValues: new Float64Array(SUBSET_COUNT),
   getPenalty: () => 0,
 };

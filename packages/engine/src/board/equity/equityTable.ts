@@ -21,7 +21,7 @@ export interface EquityTable {
   tileValues: readonly number[];
   /** `pairValues[i][j]`, where `j <= i`, is added for each pair of tiles `i` and `j` in a leave. */
   pairValues: readonly (readonly number[])[];
-  /** Indexed by the vowel count of a leave, then by its consonant count. */
+  /** Indexed by the tile count of a leave, then by its vowel count. */
   balanceValues: readonly (readonly number[])[];
   /** Indexed by the number of empty squares between a new tile and the premium square. */
   openingPenalties: Readonly<Record<WordPremium, readonly number[]>>;

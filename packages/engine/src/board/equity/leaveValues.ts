@@ -1,6 +1,7 @@
 import { LANGUAGES, type LanguageCode } from '../../rules/languages';
 import type { RuleSet } from '../../rules/ruleSets';
-import { BLANK, type Tile } from '../../rules/tiles';
+import type { Tile } from '../../rules/tiles';
+import { getFullSubset } from '../generator/rackIndex';
 import { getCellValue } from '../grid';
 import type { EquityTable } from './equityTable';
 
@@ -10,60 +11,60 @@ const UNFINISHED_GAME_PENALTY = 10;
 /** An unplayed tile is subtracted from one player's score and added to the other's. */
 const UNPLAYED_TILE_WEIGHT = 2;
 
-export interface Balance {
-  vowelCount: number;
-  consonantCount: number;
-}
-
-/** A blank counts as neither a vowel nor a consonant. */
-export function getBalance(leave: readonly Tile[], language: LanguageCode): Balance {
-  const { vowels } = LANGUAGES[language];
-  const balance = { vowelCount: 0, consonantCount: 0 };
-  leave.forEach((tile) => {
-    if (vowels.includes(tile)) {
-      balance.vowelCount++;
-    } else if (tile !== BLANK) {
-      balance.consonantCount++;
+/** Maps each subset of `values`, as a bitmask of indexes, to the sum of its elements. */
+function getSubsetSums(values: readonly number[]): Float64Array {
+  const sums = new Float64Array(1 << values.length);
+  values.forEach((value, index) => {
+    const bit = 1 << index;
+    for (let subset = 0; subset < bit; subset++) {
+      sums[subset + bit] = sums[subset] + value;
     }
   });
-  return balance;
+  return sums;
 }
 
 /**
- * Returns the expected gain, in points, of keeping `leave` instead of drawing a whole new rack.
- * A tile that `table` lacks counts only in the balance.
+ * Maps each subset of `rack` to the expected gain, in points, of keeping it instead of drawing a
+ * whole new rack. A tile that `table` lacks counts only in the vowel balance.
  */
-export function evaluateLeave(
-  leave: readonly Tile[],
-  table: EquityTable,
+export function evaluateLeaves(
+  rack: readonly Tile[],
+  { tiles, tileValues, pairValues, balanceValues }: EquityTable,
   language: LanguageCode,
-): number {
-  const { vowelCount, consonantCount } = getBalance(leave, language);
-  const indexes = leave.map((tile) => table.tiles.indexOf(tile)).filter((index) => index !== -1);
-  let value = table.balanceValues[vowelCount][consonantCount];
+): Float64Array {
+  const values = new Float64Array(getFullSubset(rack) + 1);
+  const tableIndexes = rack.map((tile) => tiles.indexOf(tile));
 
-  indexes.forEach((first, position) => {
-    value += table.tileValues[first];
-    for (let other = 0; other < position; other++) {
-      const second = indexes[other];
-      value += first < second ? table.pairValues[second][first] : table.pairValues[first][second];
+  tableIndexes.forEach((first, rackIndex) => {
+    const tileValue = tileValues[first] ?? 0;
+    const pairSums = getSubsetSums(
+      tableIndexes
+        .slice(0, rackIndex)
+        .map((second) => pairValues[Math.max(first, second)]?.[Math.min(first, second)] ?? 0),
+    );
+    const bit = 1 << rackIndex;
+    for (let subset = 0; subset < bit; subset++) {
+      values[subset + bit] = values[subset] + tileValue + pairSums[subset];
     }
   });
-  return value;
+
+  const { vowels } = LANGUAGES[language];
+  const tileCounts = getSubsetSums(rack.map(() => 1));
+  const vowelCounts = getSubsetSums(rack.map((tile) => (vowels.includes(tile) ? 1 : 0)));
+  return values.map(
+    (value, subset) => value + balanceValues[tileCounts[subset]][vowelCounts[subset]],
+  );
 }
 
-/** Returns the value of `leave` when the bag is empty. An empty leave ends the game. */
-export function evaluateEndgameLeave(
-  leave: readonly Tile[],
+/** Like `evaluateLeaves`, for an empty bag. The empty subset ends the game. */
+export function evaluateEndgameLeaves(
+  rack: readonly Tile[],
   opponentRackValue: number,
   ruleSet: RuleSet,
-): number {
-  if (leave.length === 0) {
-    return UNPLAYED_TILE_WEIGHT * opponentRackValue;
-  }
-  return -UNPLAYED_TILE_WEIGHT * sumTileValues(leave, ruleSet) - UNFINISHED_GAME_PENALTY;
-}
-
-export function sumTileValues(tiles: readonly Tile[], ruleSet: RuleSet): number {
-  return tiles.reduce((sum, tile) => sum + getCellValue(tile, ruleSet), 0);
+): Float64Array {
+  return getSubsetSums(rack.map((tile) => getCellValue(tile, ruleSet))).map((value, subset) =>
+    subset === 0
+      ? UNPLAYED_TILE_WEIGHT * opponentRackValue
+      : -UNPLAYED_TILE_WEIGHT * value - UNFINISHED_GAME_PENALTY,
+  );
 }

@@ -1,6 +1,8 @@
 import type { Layout } from '../../rules/layouts';
 import { RACK_SIZE } from '../../rules/ruleSets';
 import {
+  countJoinedTiles,
+  getCrossDirection,
   isOccupied,
   isOnBoard,
   offsetSquare,
@@ -9,6 +11,7 @@ import {
   type Square,
 } from '../grid';
 import { getPremium } from '../premiums';
+import { getMainDirection } from '../scoring';
 import type { WordPremium } from './equityTable';
 
 /** A word premium that the opponent can reach by playing through a new tile. */
@@ -18,20 +21,9 @@ export interface Opening {
   gap: number;
 }
 
-function hasAdjacentTile(grid: Grid, square: Square, direction: Direction): boolean {
-  return (
-    isOccupied(grid, offsetSquare(square, direction, -1)) ||
-    isOccupied(grid, offsetSquare(square, direction, 1))
-  );
-}
-
 /** Returns the direction in which the opponent would play through the tiles of `placements`. */
 export function getReplyDirection(grid: Grid, placements: readonly Square[]): Direction {
-  const isAcross =
-    placements.length > 1
-      ? placements[0].row === placements[1].row
-      : hasAdjacentTile(grid, placements[0], 'across');
-  return isAcross ? 'down' : 'across';
+  return getCrossDirection(getMainDirection(grid, placements));
 }
 
 /** Returns the openings of a new tile on `square`. A tile that forms a cross-word has none. */
@@ -42,7 +34,7 @@ export function findSquareOpenings(
   replyDirection: Direction,
 ): Opening[] {
   const openings: Opening[] = [];
-  if (hasAdjacentTile(grid, square, replyDirection)) {
+  if (countJoinedTiles(grid, square, replyDirection) > 0) {
     return openings;
   }
 

@@ -1,6 +1,6 @@
 import { findBestCandidates } from '../generator/ranking';
 import type { Position } from '../position';
-import { DEFAULT_PLAY_LIMIT, describeCandidate, findTopPlays, type Play } from '../topPlays';
+import { DEFAULT_PLAY_LIMIT, describeCandidate, SCORE_VALUATION, type Play } from '../topPlays';
 import { EQUITY_TABLES } from './equityTable';
 import { findBetterExchange, type Exchange } from './exchange';
 import { findReasons, type EquityReason } from './reasons';
@@ -24,15 +24,13 @@ export interface EquityRanking {
 export function rankPlaysByEquity(position: Position, limit = DEFAULT_PLAY_LIMIT): EquityRanking {
   const valuation = createEquityValuation(position, EQUITY_TABLES[position.ruleSet.language]);
   const candidates = findBestCandidates(position, valuation, limit);
-  const topPlay = findTopPlays(position, 1)[0];
+  const [topPlay] = findBestCandidates(position, SCORE_VALUATION, 1);
 
   const plays = candidates.map((candidate) => {
     const play = describeCandidate(candidate, position);
-    return Object.assign(play, {
-      equity: candidate.value,
-      scoreDeficit: topPlay.score - play.score,
-      reasons: findReasons(play, { position, valuation, topPlay }),
-    });
+    const scoreDeficit = topPlay.value - play.score;
+    const reasons = findReasons(candidate, scoreDeficit, { position, valuation, topPlay });
+    return Object.assign(play, { equity: candidate.value, scoreDeficit, reasons });
   });
   return { plays, exchange: findBetterExchange(position.rack, valuation, candidates) };
 }

@@ -1,10 +1,11 @@
-import type { LanguageCode } from '../../rules/languages';
+import { LANGUAGES, type LanguageCode } from '../../rules/languages';
+import { countBlanks } from '../../rules/rackInput';
 import type { Tile } from '../../rules/tiles';
+import { getSubsetTiles } from '../generator/rackIndex';
+import type { Candidate } from '../generator/ranking';
 import { getCellValue } from '../grid';
 import type { Position } from '../position';
-import type { Play } from '../topPlays';
 import type { WordPremium } from './equityTable';
-import { getBalance } from './leaveValues';
 import { findOpenings } from './openings';
 import { sumOpeningPenalties, type EquityValuation } from './valuation';
 
@@ -17,13 +18,11 @@ export type EquityReason =
   | { code: 'betterLeave' }
   | { code: 'avoidsOpening'; premium: WordPremium };
 
-type Move = Pick<Play, 'placements' | 'leave' | 'score'>;
-
-export interface ReasonContext {
+interface ReasonContext {
   position: Position;
   valuation: EquityValuation;
   /** The highest-scoring play. */
-  topPlay: Move;
+  topPlay: Candidate;
 }
 
 const MAX_REASON_COUNT = 2;
@@ -47,12 +46,13 @@ function findSurplusTiles(tiles: readonly Tile[], otherTiles: readonly Tile[]): 
 
 function getTileEquity(tile: Tile, { position, valuation }: ReasonContext): number {
   return valuation.bagCount > 0
-    ? valuation.getLeaveValue([tile])
+    ? valuation.leaveValues[1 << position.rack.indexOf(tile)]
     : -getCellValue(tile, position.ruleSet);
 }
 
 function isBalanced(leave: readonly Tile[], language: LanguageCode): boolean {
-  const { vowelCount, consonantCount } = getBalance(leave, language);
+  const vowelCount = leave.filter((tile) => LANGUAGES[language].vowels.includes(tile)).length;
+  const consonantCount = leave.length - vowelCount - countBlanks(leave);
   return vowelCount > 0 && consonantCount > 0 && Math.abs(vowelCount - consonantCount) <= 1;
 }
 
@@ -80,15 +80,17 @@ function findTileReasons(
   return reasons;
 }
 
-function compareLeaves(leave: readonly Tile[], context: ReasonContext): EquityReason[] {
+function compareLeaves(play: Candidate, context: ReasonContext): EquityReason[] {
   const { position, valuation, topPlay } = context;
-  if (valuation.getLeaveValue(leave) - valuation.getLeaveValue(topPlay.leave) < MIN_GAIN_POINTS) {
+  if (valuation.leaveValues[play.leave] - valuation.leaveValues[topPlay.leave] < MIN_GAIN_POINTS) {
     return [];
   }
 
+  const leave = getSubsetTiles(position.rack, play.leave);
+  const topLeave = getSubsetTiles(position.rack, topPlay.leave);
   const tileReasons = findTileReasons(
-    findSurplusTiles(leave, topPlay.leave),
-    findSurplusTiles(topPlay.leave, leave),
+    findSurplusTiles(leave, topLeave),
+    findSurplusTiles(topLeave, leave),
     context,
   );
   if (tileReasons.length > 0) {
@@ -97,11 +99,11 @@ function compareLeaves(leave: readonly Tile[], context: ReasonContext): EquityRe
 
   const { language } = position.ruleSet;
   const improvesBalance =
-    valuation.bagCount > 0 && isBalanced(leave, language) && !isBalanced(topPlay.leave, language);
+    valuation.bagCount > 0 && isBalanced(leave, language) && !isBalanced(topLeave, language);
   return [{ code: improvesBalance ? 'balancedLeave' : 'betterLeave' }];
 }
 
-function compareOpenings(play: Move, context: ReasonContext): EquityReason[] {
+function compareOpenings(play: Candidate, context: ReasonContext): EquityReason[] {
   const { position, valuation, topPlay } = context;
   const gain = valuation.getPenalty(topPlay.placements) - valuation.getPenalty(play.placements);
   if (gain < MIN_GAIN_POINTS) {
@@ -121,23 +123,27 @@ function compareOpenings(play: Move, context: ReasonContext): EquityReason[] {
   return premium === undefined ? [] : [{ code: 'avoidsOpening', premium }];
 }
 
+function findNotableTiles(play: Candidate, context: ReasonContext): EquityReason[] {
+  const { rack } = context.position;
+  const leave = getSubsetTiles(rack, play.leave);
+  return findTileReasons(findSurplusTiles(leave, []), findSurplusTiles(rack, leave), context);
+}
+
 /**
- * Returns the advantages of `play` over `context.topPlay`. For a play with the top score, it
- * returns the notable tiles that the play keeps and uses.
+ * Returns the advantages of `play` over `context.topPlay`. With a `scoreDeficit` of 0, it returns
+ * the notable tiles that `play` keeps and uses.
  */
-export function findReasons(play: Move, context: ReasonContext): EquityReason[] {
-  const { position, valuation, topPlay } = context;
-  if (valuation.bagCount === 0 && play.leave.length === 0) {
-    return [{ code: 'goesOut', bonus: valuation.unseenValue }];
+export function findReasons(
+  play: Candidate,
+  scoreDeficit: number,
+  context: ReasonContext,
+): EquityReason[] {
+  const { bagCount, unseenValue } = context.valuation;
+  if (bagCount === 0 && play.leave === 0) {
+    return [{ code: 'goesOut', bonus: unseenValue }];
   }
 
   const leaveReasons =
-    play.score === topPlay.score
-      ? findTileReasons(
-          findSurplusTiles(play.leave, []),
-          findSurplusTiles(position.rack, play.leave),
-          context,
-        )
-      : compareLeaves(play.leave, context);
+    scoreDeficit === 0 ? findNotableTiles(play, context) : compareLeaves(play, context);
   return leaveReasons.concat(compareOpenings(play, context)).slice(0, MAX_REASON_COUNT);
 }

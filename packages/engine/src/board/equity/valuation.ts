@@ -1,12 +1,10 @@
 import { BOARD_SIZE } from '../../rules/layouts';
-import type { Tile } from '../../rules/tiles';
-import { getFullSubset, getSubsetTiles, SUBSET_COUNT } from '../generator/rackIndex';
 import type { Valuation } from '../generator/ranking';
 import { getCellValue, type Square } from '../grid';
 import type { Position } from '../position';
 import { getUnseenTiles } from '../unseenTiles';
 import type { EquityTable } from './equityTable';
-import { evaluateEndgameLeave, evaluateLeave } from './leaveValues';
+import { evaluateEndgameLeaves, evaluateLeaves } from './leaveValues';
 import { findSquareOpenings, getReplyDirection, type Opening } from './openings';
 
 export interface EquityValuation extends Valuation {
@@ -14,7 +12,6 @@ export interface EquityValuation extends Valuation {
   bagCount: number;
   /** The value sum of the unseen tiles. With an empty bag, they are the opponent's rack. */
   unseenValue: number;
-  getLeaveValue(leave: readonly Tile[]): number;
 }
 
 export function sumOpeningPenalties(openings: readonly Opening[], table: EquityTable): number {
@@ -51,17 +48,12 @@ export function createEquityValuation(position: Position, table: EquityTable): E
     (sum, { tile, count }) => sum + count * getCellValue(tile, ruleSet),
     0,
   );
-  const getLeaveValue = (leave: readonly Tile[]): number =>
-    bagCount > 0
-      ? evaluateLeave(leave, table, ruleSet.language)
-      : evaluateEndgameLeave(leave, unseenValue, ruleSet);
 
-  // No move leaves the full rack, so its entry is not needed.
-  const leaveValues = new Float64Array(SUBSET_COUNT);
-  for (let subset = 0; subset < getFullSubset(rack); subset++) {
-    leaveValues[subset] = getLeaveValue(getSubsetTiles(rack, subset));
+  if (bagCount === 0) {
+    const leaveValues = evaluateEndgameLeaves(rack, unseenValue, ruleSet);
+    return { table, bagCount, unseenValue, leaveValues, getPenalty: () => 0 };
   }
-
-  const getPenalty = bagCount > 0 ? createPenaltyFunction(position, table) : (): number => 0;
-  return { table, bagCount, unseenValue, getLeaveValue, leaveValues, getPenalty };
+  const leaveValues = evaluateLeaves(rack, table, ruleSet.language);
+  const getPenalty = createPenaltyFunction(position, table);
+  return { table, bagCount, unseenValue, leaveValues, getPenalty };
 }

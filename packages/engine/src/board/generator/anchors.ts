@@ -1,40 +1,91 @@
-import { CENTER_SQUARE, DIRECTIONS, isSameSquare, type Direction } from '../grid';
-import { hasTile, type Lines, type LineSquare } from './lines';
+import { BOARD_SIZE } from '../../rules/layouts';
+import { RACK_SIZE } from '../../rules/ruleSets';
+import { CENTER_SQUARE } from '../grid';
+import { NO_SYMBOL } from './dawg';
+import type { Intersection, LineSquare } from './lines';
 
 /**
- * An anchor is the first square of a word that connects it to the board: a square with a tile or a
- * cross-word, or the center of an empty board. The squares before it accept any tile.
+ * A square on which words can start. Their anchor is the first square that connects them to the
+ * board: one with a tile or a cross-word, or the center of an empty board. Their prefix is the part
+ * before the anchor, where the board restricts no tile.
  */
-export interface Anchor {
+export interface Start {
+  /** The next start in the same list of a `PrefixLevel`. */
+  next: Start | null;
+  anchor: LineSquare;
   square: LineSquare;
-  direction: Direction;
-  /** The first square of the word. `lengthenPrefixes` moves it away from `square`. */
-  startSquare: LineSquare;
+  /** `null` until a prefix reaches the anchor. */
+  bounds: StartBounds | null;
 }
 
-function isConnected(square: LineSquare): boolean {
-  return !square.isEmpty || square.crossMultiplier > 0;
+/** Necessary conditions for the value of a play from one start to exceed `threshold`. */
+export interface StartBounds {
+  threshold: number;
+  /** Bit `n` is set if the word can have `n` squares. */
+  wordLengths: number;
+  /** The rack letters that the play must place. */
+  requiredLetters: number;
 }
 
-/** Returns the across anchors, then the down anchors, each with a prefix of length 0. */
-export function findAnchors(lines: Lines): Anchor[] {
-  const isAnchor = lines.across.every((square) => square.isEmpty)
-    ? (square: LineSquare): boolean => isSameSquare(square, CENTER_SQUARE)
-    : (square: LineSquare): boolean => isConnected(square) && !hasTile(square.previous);
-
-  return DIRECTIONS.flatMap((direction) =>
-    lines[direction].filter(isAnchor).map((square) => ({ square, direction, startSquare: square })),
-  );
+/** The starts that share a prefix length, as two linked lists. */
+export interface PrefixLevel {
+  /** The starts whose anchor holds a tile. */
+  tileStarts: Start | null;
+  /** The symbols of those tiles. */
+  boardSymbols: number;
+  /** The starts whose anchor is empty. */
+  hookStarts: Start | null;
+  /** The symbol that the traversal last appended to a prefix of this length. */
+  placedSymbol: number;
 }
 
-/** Moves `startSquare` of each of `anchors` back by one square. Omits anchors that have no room. */
-export function lengthenPrefixes(anchors: readonly Anchor[]): Anchor[] {
-  return anchors.filter((anchor) => {
-    const square = anchor.startSquare.previous;
-    if (square === null || isConnected(square) || hasTile(square.previous)) {
-      return false;
+function addStarts(levels: readonly PrefixLevel[], anchor: LineSquare): void {
+  let square = anchor;
+  for (let length = 0; length <= RACK_SIZE; length++) {
+    if (square.allowedSymbols === 0 || !square.previous.isEmpty) {
+      return;
     }
-    anchor.startSquare = square;
-    return true;
-  });
+    const level = levels[length];
+    if (anchor.isEmpty) {
+      level.hookStarts = { next: level.hookStarts, anchor, square, bounds: null };
+    } else {
+      level.tileStarts = { next: level.tileStarts, anchor, square, bounds: null };
+      level.boardSymbols |= anchor.boardSymbols;
+    }
+    square = square.previous;
+    if (square.crossMultiplier > 0) {
+      return;
+    }
+  }
+}
+
+/** Returns the starts of all plays, indexed by prefix length. Each play has exactly one start. */
+export function findStarts(intersections: readonly Intersection[]): PrefixLevel[] {
+  const levels = Array.from({ length: RACK_SIZE + 1 }, () => ({
+    tileStarts: null,
+    boardSymbols: 0,
+    hookStarts: null,
+    placedSymbol: NO_SYMBOL,
+  }));
+  let isBoardEmpty = true;
+
+  // `addStarts` prepends, so the reverse order gives lists in row-major order, across first.
+  for (let index = intersections.length - 1; index >= 0; index--) {
+    const { across, down } = intersections[index];
+    const { isEmpty } = across;
+    isBoardEmpty &&= isEmpty;
+    if (!isEmpty || down.crossMultiplier > 0) {
+      addStarts(levels, down);
+    }
+    if (!isEmpty || across.crossMultiplier > 0) {
+      addStarts(levels, across);
+    }
+  }
+
+  if (isBoardEmpty) {
+    const { across, down } = intersections[CENTER_SQUARE.row * BOARD_SIZE + CENTER_SQUARE.col];
+    addStarts(levels, down);
+    addStarts(levels, across);
+  }
+  return levels;
 }

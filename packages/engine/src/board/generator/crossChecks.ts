@@ -1,35 +1,45 @@
-import { findChild, NO_NODE, type Lexicon } from '../../lexicon/lexicon';
+import { NO_NODE, type Lexicon } from '../../lexicon/lexicon';
 import { SYMBOL_BIT_COUNT, SYMBOL_MASK } from '../../lexicon/symbols';
-import { NO_WORD, OFFENSIVE_FLAG } from '../../lexicon/wordInfo';
 import type { Position } from '../position';
-import { hasTile, type Lines, type LineSquare } from './lines';
+import { isPlayableWord } from './dawg';
+import type { Intersection, LineSquare } from './lines';
 
-/** Returns whether a word that a play may form ends at `node`. */
-export function isPlayableWord(node: number, { lexicon, includesOffensive }: Position): boolean {
-  const wordCode = lexicon.wordCodes[node];
-  return wordCode !== NO_WORD && (includesOffensive === true || (wordCode & OFFENSIVE_FLAG) === 0);
+/** Maps a 10-bit integer to the number of its set bits. Three lookups cover a mask of symbols. */
+const BIT_COUNTS = new Uint8Array(1 << 10);
+for (let bits = 1; bits < BIT_COUNTS.length; bits++) {
+  BIT_COUNTS[bits] = BIT_COUNTS[bits >> 1] + (bits & 1);
 }
 
 /** Follows the run of tiles that starts at `firstSquare` from `startNode`. Can return `NO_NODE`. */
-function followRun(lexicon: Lexicon, startNode: number, firstSquare: LineSquare | null): number {
+function followRun(lexicon: Lexicon, startNode: number, firstSquare: LineSquare): number {
   let node = startNode;
-  for (let square = firstSquare; node !== NO_NODE && hasTile(square); square = square.next) {
-    node = findChild(lexicon, node, square.symbol);
+  for (let square = firstSquare; !square.isEmpty; square = square.next) {
+    const childMask = lexicon.childMasks[node];
+    if ((childMask & square.boardSymbols) === 0) {
+      return NO_NODE;
+    }
+    // Edges ascend by symbol, so the offset of an edge is the number of lower symbols.
+    const lowerSymbols = childMask & (square.boardSymbols - 1);
+    const edgeOffset =
+      BIT_COUNTS[lowerSymbols & 0x3ff] +
+      BIT_COUNTS[(lowerSymbols >> 10) & 0x3ff] +
+      BIT_COUNTS[lowerSymbols >> 20];
+    node = lexicon.edges[lexicon.firstEdges[node] + edgeOffset] >> SYMBOL_BIT_COUNT;
   }
   return node;
 }
 
-/** Returns those of `symbols` that complete a word on `gap`, where the tiles before it lead to `node`. */
+/** Returns those of `symbols` that complete a word on `gap`. The tiles before it lead to `node`. */
 function filterSymbols(symbols: number, node: number, gap: LineSquare, position: Position): number {
   const { lexicon } = position;
-  let untestedSymbols = symbols & lexicon.childMasks[node];
+  const { firstEdges, edges } = lexicon;
+  const endEdge = firstEdges[node + 1];
   let validSymbols = 0;
 
-  for (let edgeIndex = lexicon.firstEdges[node]; untestedSymbols !== 0; edgeIndex++) {
-    const edge = lexicon.edges[edgeIndex];
+  for (let edgeIndex = firstEdges[node]; edgeIndex < endEdge; edgeIndex++) {
+    const edge = edges[edgeIndex];
     const symbolBit = 1 << (edge & SYMBOL_MASK);
-    if (untestedSymbols & symbolBit) {
-      untestedSymbols ^= symbolBit;
+    if (symbols & symbolBit) {
       const endNode = followRun(lexicon, edge >> SYMBOL_BIT_COUNT, gap.next);
       if (endNode !== NO_NODE && isPlayableWord(endNode, position)) {
         validSymbols |= symbolBit;
@@ -46,34 +56,37 @@ function addCrossCheck(
   rackSymbols: number,
   position: Position,
 ): void {
-  if (!hasTile(gap.previous) && !hasTile(gap.next)) {
-    return;
-  }
-
+  let crossValue = 0;
   let firstSquare = gap;
-  while (hasTile(firstSquare.previous)) {
+  while (!firstSquare.previous.isEmpty) {
     firstSquare = firstSquare.previous;
-    square.crossValue += firstSquare.value;
+    crossValue += firstSquare.boardValue;
   }
-  for (let following = gap.next; hasTile(following); following = following.next) {
-    square.crossValue += following.value;
+  for (let following = gap.next; !following.isEmpty; following = following.next) {
+    crossValue += following.boardValue;
   }
 
   const node = followRun(position.lexicon, position.lexicon.tileRoot, firstSquare);
   square.allowedSymbols = node === NO_NODE ? 0 : filterSymbols(rackSymbols, node, gap, position);
   square.crossMultiplier = square.wordMultiplier;
+  square.crossValue = crossValue;
 }
 
 /**
- * Sets the cross-check of each empty square in `lines`: those of `rackSymbols` that form a word with
- * the adjacent tiles of the other direction.
+ * Sets the cross-check of each empty square next to a tile: those of `rackSymbols` that form a word
+ * with the adjacent tiles of the other direction.
  */
-export function addCrossChecks(lines: Lines, rackSymbols: number, position: Position): void {
-  const { across, down } = lines;
-  for (let index = 0; index < across.length; index++) {
-    if (across[index].isEmpty) {
-      addCrossCheck(across[index], down[index], rackSymbols, position);
-      addCrossCheck(down[index], across[index], rackSymbols, position);
+export function addCrossChecks(
+  intersections: readonly Intersection[],
+  rackSymbols: number,
+  position: Position,
+): void {
+  for (const { across, down } of intersections) {
+    if (across.isEmpty && !(down.previous.isEmpty && down.next.isEmpty)) {
+      addCrossCheck(across, down, rackSymbols, position);
+    }
+    if (down.isEmpty && !(across.previous.isEmpty && across.next.isEmpty)) {
+      addCrossCheck(down, across, rackSymbols, position);
     }
   }
 }

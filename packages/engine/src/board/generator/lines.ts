@@ -1,5 +1,5 @@
 import { ALL_SYMBOLS_MASK } from '../../lexicon/lexicon';
-import { BOARD_SIZE } from '../../rules/layouts';
+import { BOARD_SIZE, type Layout } from '../../rules/layouts';
 import {
   EMPTY_CELL,
   getCellLetter,
@@ -9,80 +9,88 @@ import {
   type Square,
 } from '../grid';
 import type { Position } from '../position';
-import { getSquareType } from '../premiums';
-
-export const NO_SYMBOL = -1;
+import { getSquareType, PLAIN_SQUARE, type SquareType } from '../premiums';
+import { findSymbol, NO_SYMBOL } from './dawg';
 
 /**
  * A square as seen by the plays of one direction. The squares of a row or column form a doubly
- * linked list, because Hermes reads a property three times faster than an array element.
+ * linked list, because Hermes reads a property three times faster than an array element. Both ends
+ * of the list point to a sentinel: an empty square that allows no symbol.
  */
-export interface LineSquare extends Square {
-  previous: LineSquare | null;
-  next: LineSquare | null;
-  isEmpty: boolean;
-  /** `NO_SYMBOL` for an empty square, an unknown blank, or a letter outside the alphabet. */
-  symbol: number;
-  /** The value of the square's tile. */
-  value: number;
-  /** The symbols that a word can have here: the square's tile, or else its cross-check. */
-  allowedSymbols: number;
-  letterMultiplier: number;
-  wordMultiplier: number;
+export class LineSquare {
+  next: LineSquare = this;
+  previous: LineSquare = this;
+  isEmpty = true;
+  /** The symbols that a word can have here: `boardSymbols`, or the cross-check of an empty square. */
+  allowedSymbols = 0;
+  /** The bit of the board tile's symbol. 0 for an empty square, an unknown blank or a foreign tile. */
+  boardSymbols = 0;
+  boardValue = 0;
   /** `wordMultiplier` if a tile placed here forms a cross-word, otherwise 0. */
-  crossMultiplier: number;
-  /** The sum of the values of the board tiles in that cross-word. */
-  crossValue: number;
+  crossMultiplier = 0;
+  /** The value sum of the board tiles in that cross-word. */
+  crossValue = 0;
+  /** The symbol that the traversal last placed here. */
+  placedSymbol = NO_SYMBOL;
+  readonly row: number;
+  readonly col: number;
+  readonly direction: Direction;
+  readonly letterMultiplier: number;
+  readonly wordMultiplier: number;
+
+  constructor({ row, col }: Square, direction: Direction, type: SquareType) {
+    this.row = row;
+    this.col = col;
+    this.direction = direction;
+    this.letterMultiplier = type.letterMultiplier;
+    this.wordMultiplier = type.wordMultiplier;
+  }
 }
 
-/** The squares of each direction, in row-major order. */
-export type Lines = Record<Direction, LineSquare[]>;
+/** One square of the board, in its row and in its column. */
+export type Intersection = Record<Direction, LineSquare>;
 
-function createLineSquare(square: Square, { grid, ruleSet, lexicon }: Position): LineSquare {
-  const { row, col } = square;
-  const { letterMultiplier, wordMultiplier } = getSquareType(ruleSet.layout, square);
-  const cell = grid[row][col];
-  const isEmpty = cell === EMPTY_CELL;
-  const symbol = isEmpty ? NO_SYMBOL : lexicon.symbols.indexOf(getCellLetter(cell));
-  const symbolBit = symbol === NO_SYMBOL ? 0 : 1 << symbol;
+// Allocating the squares would take a quarter of a typical search, so searches reuse them.
+const intersectionsByLayout = new WeakMap<Layout, Intersection[]>();
 
-  return {
-    row,
-    col,
-    previous: null,
-    next: null,
-    isEmpty,
-    symbol,
-    value: isEmpty ? 0 : getCellValue(cell, ruleSet),
-    allowedSymbols: isEmpty ? ALL_SYMBOLS_MASK : symbolBit,
-    letterMultiplier,
-    wordMultiplier,
-    crossMultiplier: 0,
-    crossValue: 0,
-  };
+function createIntersections(layout: Layout): Intersection[] {
+  const sentinel = new LineSquare({ row: -1, col: -1 }, 'across', PLAIN_SQUARE);
+  const intersections = SQUARES.map((square) => ({
+    across: new LineSquare(square, 'across', getSquareType(layout, square)),
+    down: new LineSquare(square, 'down', getSquareType(layout, square)),
+  }));
+
+  intersections.forEach(({ across, down }, index) => {
+    across.previous = across.col > 0 ? intersections[index - 1].across : sentinel;
+    across.next = across.col < BOARD_SIZE - 1 ? intersections[index + 1].across : sentinel;
+    down.previous = intersections[index - BOARD_SIZE]?.down ?? sentinel;
+    down.next = intersections[index + BOARD_SIZE]?.down ?? sentinel;
+  });
+  return intersections;
 }
 
-function linkSquares(previous: LineSquare, next: LineSquare): void {
-  previous.next = next;
-  next.previous = previous;
-}
+/**
+ * Returns the squares of `position.grid` in row-major order, without cross-checks. The next call
+ * with the same layout overwrites them.
+ */
+export function loadIntersections({ grid, ruleSet, lexicon }: Position): readonly Intersection[] {
+  const { layout } = ruleSet;
+  const intersections = intersectionsByLayout.get(layout) ?? createIntersections(layout);
+  intersectionsByLayout.set(layout, intersections);
 
-/** Returns the squares of `position.grid`, without cross-checks. */
-export function createLines(position: Position): Lines {
-  const across = SQUARES.map((square) => createLineSquare(square, position));
-  const down = SQUARES.map((square) => createLineSquare(square, position));
-
-  for (let index = 1; index < SQUARES.length; index++) {
-    if (index % BOARD_SIZE > 0) {
-      linkSquares(across[index - 1], across[index]);
-    }
-    if (index >= BOARD_SIZE) {
-      linkSquares(down[index - BOARD_SIZE], down[index]);
+  for (const { across, down } of intersections) {
+    const cell = grid[across.row][across.col];
+    across.isEmpty = down.isEmpty = cell === EMPTY_CELL;
+    across.crossMultiplier = down.crossMultiplier = 0;
+    if (cell === EMPTY_CELL) {
+      across.boardSymbols = down.boardSymbols = 0;
+      across.allowedSymbols = down.allowedSymbols = ALL_SYMBOLS_MASK;
+    } else {
+      const symbol = findSymbol(getCellLetter(cell), lexicon.language);
+      across.boardSymbols = down.boardSymbols = symbol === NO_SYMBOL ? 0 : 1 << symbol;
+      across.allowedSymbols = down.allowedSymbols = across.boardSymbols;
+      across.boardValue = down.boardValue = getCellValue(cell, ruleSet);
     }
   }
-  return { across, down };
-}
-
-export function hasTile(square: LineSquare | null): square is LineSquare & { isEmpty: false } {
-  return square !== null && !square.isEmpty;
+  return intersections;
 }

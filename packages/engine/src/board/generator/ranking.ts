@@ -1,6 +1,7 @@
 import type { Placement } from '../grid';
 import type { Position } from '../position';
-import { generatePlays, type PlayCollector } from './traversal';
+import type { PlayCollector } from './context';
+import { generatePlays } from './traversal';
 
 /** The value of a play is its score, plus the value of its leave, minus its penalty. */
 export interface Valuation {
