@@ -1,5 +1,7 @@
 import type { WordFilter } from '@word-finder/engine/search';
 
+export const MAX_BLANK_COUNT = 2;
+
 export type Color = 'green' | 'yellow' | 'gray';
 
 /** Letters that are the rack if there are `minRackSize` or more, and otherwise mean `fallback`. */

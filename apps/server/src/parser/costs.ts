@@ -12,7 +12,8 @@ export const COSTS = {
   danglingPreposition: 90,
   /** A whole constraint that no filter expresses: "rhymes with cat". */
   unsupportedClause: 30,
-  unrecognizedWord: 200,
+  unrecognizedWord: 100,
+  unrecognizedKeyword: 200,
 
   // Reading a word as a keyword.
   typo: 30,
@@ -25,8 +26,8 @@ export const COSTS = {
   unlikelySequence: 60,
   conjunctionBeforeVerb: 80,
   keywordSequence: 120,
-  /** The first of two adjacent unknown words, as in "with high score". */
-  sequenceInProse: 320,
+  /** A word whose context shows it to be part of the sentence: "with high score". */
+  sequenceInProse: 300,
 
   // Choosing between constructions.
   clause: 1,

@@ -1,6 +1,5 @@
 import type { ParseResponse } from '@word-finder/contract';
 import type { LanguageCode } from '@word-finder/engine/rules';
-
 import { findSegments, type Segment } from './grammar/segments';
 import { isWordSearch } from './isWordSearch';
 import { splitCompound } from './lattice/compounds';

@@ -1,7 +1,6 @@
 import type { ParseResponse } from '@word-finder/contract';
 import { MAX_WORD_LENGTH, MIN_WORD_LENGTH } from '@word-finder/engine/rules';
 import type { WordFilter } from '@word-finder/engine/search';
-
 import { selectConstraints } from './constraint';
 
 type Summary = Pick<ParseResponse, 'startsWith' | 'minLen' | 'maxLen' | 'pattern' | 'mustContain'>;

@@ -1,8 +1,8 @@
 import { MAX_WORD_LENGTH, MIN_WORD_LENGTH } from '@word-finder/engine/rules';
 import type { WordFilter } from '@word-finder/engine/search';
-
+import { map, oneOf, optional, penalize, sequence } from '../chart/combinators';
+import type { Rule } from '../chart/rule';
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, sequence } from './combinators';
 import { createSubstringFeature, type Feature } from './feature';
 import { letterClass, letterNoun } from './letters';
 import {
@@ -14,7 +14,6 @@ import {
   quantity,
   type Quantity,
 } from './quantities';
-import type { Rule } from './rule';
 
 /** Limits the alternatives that "three vowels in a row" expands to. */
 const MAX_RUN_ALTERNATIVE_COUNT = 729;

@@ -1,11 +1,10 @@
 import type { WordFilter } from '@word-finder/engine/search';
-
+import { flag, map, oneOf, optional, penalize, sequence } from '../chart/combinators';
+import type { Rule } from '../chart/rule';
 import { removeDuplicateLetters, removeLetters } from '../constraint';
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, sequence } from './combinators';
 import { createSubstringFeature, type Feature } from './feature';
 import { classNoun, isDisjunction, letterList, negation, type LetterList } from './letters';
-import type { Rule } from './rule';
 
 const BASIC_VOWELS = 'AEIOU';
 /** Sequences that, after "without", are meant as a whole. Any other is a list of letters. */
@@ -74,14 +73,22 @@ const unorderedLetters = map(
   ({ letters }): Feature => ({ present: [{ type: 'contains', letters }], absent: null }),
 );
 
-/** "q followed by u", "q not followed by u". */
+const singleGroup = map(letterList, ({ groups }) => (groups.length === 1 ? groups[0] : null));
+
+/** "q followed by u", "q not followed by u", "q without a u after it". */
 const successor = map(
-  sequence(
-    { letters: conjunctiveLetters },
-    optional('but'),
-    { isNegated: negation },
-    'followedBy',
-    { next: letterList },
+  oneOf(
+    sequence({ letters: singleGroup }, optional('but'), { isNegated: negation }, 'followedBy', {
+      next: letterList,
+    }),
+    sequence(
+      { letters: singleGroup },
+      optional('but', 'and', 'with'),
+      { isNegated: flag('not', 'without') },
+      optional('have'),
+      { next: letterList },
+      'follows',
+    ),
   ),
   ({ letters, isNegated, next }): Feature => {
     const pair = createSubstringFeature(next.groups.map((group) => letters + group));

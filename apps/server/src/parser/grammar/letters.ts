@@ -1,7 +1,7 @@
+import { flag, map, oneOf, optional, penalize, repeat, sequence } from '../chart/combinators';
+import type { Rule } from '../chart/rule';
 import { removeDuplicateLetters, removeLetters } from '../constraint';
 import { COSTS } from '../costs';
-import { flag, map, oneOf, optional, penalize, repeat, sequence } from './combinators';
-import type { Rule } from './rule';
 
 type Connective = 'comma' | 'and' | 'or' | 'nor';
 
@@ -66,7 +66,33 @@ const memberSeparator = oneOf(
   ),
 );
 
-const members = sequence(
+/** Prices a member that is a run of letters, since Italian "p e r t" is more likely one run. */
+function penalizeRun(penalty: number): typeof member {
+  return penalize(member, (match) =>
+    !match.group.isSequence && match.group.letters.length > 1 ? penalty : 0,
+  );
+}
+
+/** A list does not change its conjunction, nor continue with commas after one. */
+const laterMembers = penalize(
+  repeat(sequence({ separator: memberSeparator }, { member: penalizeRun(COSTS.rareForm) })),
+  (items) => {
+    const isIrregular = items.some(
+      ({ separator }, index) =>
+        index > 0 &&
+        items[index - 1].separator !== 'comma' &&
+        items[index - 1].separator !== separator,
+    );
+    return isIrregular ? COSTS.rareForm : 0;
+  },
+);
+
+const members = oneOf(
+  sequence({ first: penalizeRun(COSTS.ambiguousLetter) }, { rest: laterMembers }),
+  map(member, (first) => ({ first, rest: [] })),
+);
+
+const introducedMembers = sequence(
   {
     quantifier: optional(
       map('anyOf', () => 'any'),
@@ -74,24 +100,13 @@ const members = sequence(
     ),
   },
   { noun: optional(sequence(optional('article'), 'letters')) },
-  { first: member },
-  { rest: optional(repeat(sequence({ separator: memberSeparator }, { member }))) },
+  { members },
 );
 
-/** An irregular list is more likely one run of letters ("a e i o u") or two clauses. */
-const regularMembers = penalize(members, ({ first, rest = [] }) => {
-  const isRun = ({ group }: typeof first): boolean => !group.isSequence && group.letters.length > 1;
-  const irregularities = rest.filter(({ separator, member }, index) => {
-    const previousSeparator = rest[index - 1]?.separator ?? 'comma';
-    return isRun(member) || (previousSeparator !== 'comma' && separator !== previousSeparator);
-  });
-  const firstRunCost = rest.length > 0 && isRun(first) ? COSTS.ambiguousLetter : 0;
-  return firstRunCost + irregularities.length * COSTS.rareForm;
-});
-
 /** "q", "an x", "the letters a, b and c", "ing or ed", "double l". */
-export const letterList: Rule<LetterList> = map(regularMembers, (match): LetterList => {
-  const { quantifier, noun, first, rest = [] } = match;
+export const letterList: Rule<LetterList> = map(introducedMembers, (match): LetterList => {
+  const { quantifier, noun } = match;
+  const { first, rest } = match.members;
   const groups = [first.group, ...rest.map((item) => item.member.group)];
   const list: LetterList = {
     groups: groups.map(({ letters }) => letters),

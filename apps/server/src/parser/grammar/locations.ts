@@ -1,8 +1,8 @@
+import { map, oneOf, optional, penalize, repeat, sequence } from '../chart/combinators';
+import type { Rule } from '../chart/rule';
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, repeat, sequence } from './combinators';
 import { isDisjunction, letterNoun, listSeparator } from './letters';
 import { cardinal } from './quantities';
-import type { Rule } from './rule';
 
 /** A letter index, negative from the end of the word, or the middle of the word. */
 export type Location = number | 'middle';
@@ -77,7 +77,7 @@ const member = oneOf(
     sequence(optional('at'), optional('article'), { indexes: oneOf(edgeRange, singleLocation) }),
     ({ indexes }) => [indexes].flat(),
   ),
-  map(penalize(sequence('at', { index: cardinalIndex }), COSTS.rareForm), ({ index }) => [index]),
+  map(penalize(sequence('at', { index: cardinalIndex }), COSTS.lastResort), ({ index }) => [index]),
 );
 
 /** A later member may be a bare number: "position 2 or 4". */

@@ -1,15 +1,15 @@
+import { map, oneOf, optional, penalize, repeat, sequence } from '../chart/combinators';
+import type { Rule } from '../chart/rule';
 import type { Constraint } from '../constraint';
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, repeat, sequence } from './combinators';
 import { cardinal } from './quantities';
-import type { Rule } from './rule';
 
 const MIN_SPACED_PATTERN_LENGTH = 3;
 const MAX_JOINED_CELL_LENGTH = 4;
-const MAX_BLANK_COUNT = 14;
+const MAX_WILDCARD_COUNT = 14;
 
 const countedBlanks = map(sequence({ count: cardinal }, 'blank'), ({ count }) =>
-  count <= MAX_BLANK_COUNT ? '?'.repeat(count) : null,
+  count <= MAX_WILDCARD_COUNT ? '?'.repeat(count) : null,
 );
 
 const cell = oneOf(

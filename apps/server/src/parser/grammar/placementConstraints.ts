@@ -1,6 +1,5 @@
 import { MAX_WORD_LENGTH } from '@word-finder/engine/rules';
 import type { WordShape } from '@word-finder/engine/search';
-
 import { concatAll, getNegation, type Constraint } from '../constraint';
 import { isDisjunction, type LetterList } from './letters';
 import { FIRST_INDEX, LAST_INDEX, type Location, type LocationList } from './locations';
@@ -137,7 +136,11 @@ export function placeSubject(
       return null;
     }
     const isDistributive =
-      locations.length > 1 && !target.isVerb && !target.isDisjunction && !isDisjunction(list);
+      locations.length > 1 &&
+      !target.isVerb &&
+      !(list.hasSequence && locations.every(isEdge)) &&
+      !target.isDisjunction &&
+      !isDisjunction(list);
     if (isDistributive && letters.length === locations.length) {
       return distributeLetters(letters, locations, isNegated);
     }

@@ -1,72 +1,12 @@
-import { MAX_WORD_LENGTH } from '@word-finder/engine/rules';
-
-import { concatAll, removeLetters, type Color, type Constraint } from '../constraint';
+import { map, oneOf, optional, penalize, repeat, sequence } from '../chart/combinators';
+import type { Rule } from '../chart/rule';
+import { concatAll, type Color, type Constraint } from '../constraint';
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, repeat, sequence } from './combinators';
-import { letterClass, letterList, letterNoun, negation } from './letters';
+import { letterList, negation } from './letters';
 import { locationList, type LocationList } from './locations';
-import { pattern } from './patterns';
 import { placeElsewhere, placeSubject, type Subject } from './placementConstraints';
 import { color } from './puzzles';
-import { cardinal } from './quantities';
-import type { Rule } from './rule';
-import { doubleLetterNoun, equalLetterPair } from './shapeFeatures';
-
-/** In "with e and a in the middle", the location applies to the last member only. */
-const listSubject = map(
-  penalize(letterList, ({ groups, connective }) => {
-    if (connective === 'and') {
-      return COSTS.rareForm;
-    }
-    return connective === 'comma' && groups.length > 1 ? COSTS.listComma : 0;
-  }),
-  (list): Subject => ({ type: 'list', list }),
-);
-
-const classSubject = map(
-  sequence(
-    {
-      count: optional(
-        cardinal,
-        map('article', () => 1),
-      ),
-    },
-    { letters: letterClass },
-    { exception: optional(sequence('except', { list: letterList })) },
-    optional('adjacent'),
-  ),
-  ({ count = 1, letters, exception }): Subject | null => {
-    const permittedLetters = removeLetters(letters, exception?.list.groups.join('') ?? '');
-    const isValid = permittedLetters && count > 0 && count <= MAX_WORD_LENGTH;
-    return isValid ? { type: 'class', letters: permittedLetters, count } : null;
-  },
-);
-
-/** "two e's". */
-const repeatedLetterSubject = map(
-  sequence({ count: cardinal }, { letter: oneOf('singleLetter', 'pluralLetter') }),
-  ({ count, letter }): Subject | null =>
-    count > 1 && count <= MAX_WORD_LENGTH ? { type: 'class', letters: letter, count } : null,
-);
-
-const doubleLetterSubject = map(
-  sequence(optional('article'), oneOf(doubleLetterNoun, equalLetterPair)),
-  (): Subject => ({ type: 'doubleLetter' }),
-);
-
-const sameLetterSubject = map(
-  sequence(optional('article'), 'same', optional(letterNoun)),
-  (): Subject => ({ type: 'sameLetter' }),
-);
-
-const subject: Rule<Subject> = oneOf(
-  classSubject,
-  repeatedLetterSubject,
-  doubleLetterSubject,
-  sameLetterSubject,
-  listSubject,
-  map(penalize(pattern, COSTS.lastResort), (text): Subject => ({ type: 'pattern', pattern: text })),
-);
+import { listSubject, sameLetterSubject, subject } from './subjects';
 
 const possession = oneOf('with', 'have', 'contain');
 const predicateColor = map(sequence(optional('be'), { color }), (match) => match.color);

@@ -1,10 +1,10 @@
+import { map, oneOf, optional, penalize, repeat, sequence } from '../chart/combinators';
+import type { Rule } from '../chart/rule';
 import { concatAll, type Constraint } from '../constraint';
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, repeat, sequence } from './combinators';
 import { classFeature, countFeature } from './countFeatures';
 import { listFeature, qualifiedLetterFeature } from './letterFeatures';
 import { classNoun, negation } from './letters';
-import type { Rule } from './rule';
 import { shapeFeature } from './shapeFeatures';
 
 /** These features form a clause without a verb or a preposition. */
@@ -41,7 +41,7 @@ const absent = map(
     ),
     optional('of'),
     { feature },
-    { rest: optional(repeat(sequence('or', { feature }))) },
+    { rest: optional(repeat(penalize(sequence('or', { feature }), COSTS.rareForm))) },
     optional(penalize(oneOf(finalVerb, 'anywhere'), COSTS.punctuation)),
   ),
   (match) => concatAll([match, ...(match.rest ?? [])].map((item) => item.feature.absent)),

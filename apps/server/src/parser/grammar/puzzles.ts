@@ -1,8 +1,8 @@
+import { map, oneOf, optional, penalize, sequence } from '../chart/combinators';
+import type { Rule } from '../chart/rule';
 import type { Color, Constraint, Mode } from '../constraint';
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, sequence } from './combinators';
 import { letterList, letterNoun } from './letters';
-import type { Rule } from './rule';
 
 const KEYWORD_MODES = [
   'make',
@@ -49,7 +49,9 @@ const guess = map(sequence('guess', { word: 'joinedLetters' }), ({ word }): Cons
 
 const modeKeyword = oneOf(
   ...KEYWORD_MODES.map((mode) =>
-    map(sequence(optional(letterNoun), mode), (): Constraint[] => [{ type: 'mode', mode }]),
+    map(sequence(optional('with'), optional(letterNoun), mode), (): Constraint[] => [
+      { type: 'mode', mode },
+    ]),
   ),
 );
 

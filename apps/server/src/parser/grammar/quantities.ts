@@ -1,9 +1,8 @@
 import { MAX_WORD_LENGTH } from '@word-finder/engine/rules';
-
+import { map, oneOf, optional, penalize, repeat, sequence } from '../chart/combinators';
+import type { Rule } from '../chart/rule';
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, repeat, sequence } from './combinators';
 import { letterNoun, listSeparator } from './letters';
-import type { Rule } from './rule';
 
 export interface Quantity {
   /** The permitted counts up to `MAX_WORD_LENGTH`, ascending. */

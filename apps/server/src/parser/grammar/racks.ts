@@ -1,58 +1,17 @@
-import { BLANK, RACK_SIZE } from '@word-finder/engine/rules';
-
+import { BLANK } from '@word-finder/engine/rules';
+import { map, oneOf, optional, penalize, sequence } from '../chart/combinators';
+import type { Rule } from '../chart/rule';
 import { concatAll, type Constraint } from '../constraint';
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, repeat, sequence } from './combinators';
 import { requireLength } from './countFeatures';
 import { requireLetters } from './letterFeatures';
 import { isDisjunction, letterList, letterNoun, type LetterList } from './letters';
 import { isRackLike } from './patterns';
 import { cardinal } from './quantities';
-import type { Rule } from './rule';
+import { anyTileList, irregularTileList, namedTileList, tileList, tileNoun } from './tiles';
 
 /** How many letters make a list a rack, instead of required letters, after each introduction. */
 const MIN_RACK_SIZES = { rack: 2, use: 4, withLettersNoun: 5, with: 6, withSequence: 7 };
-
-const tile = oneOf(
-  'singleLetter',
-  map('blank', () => BLANK),
-);
-
-/** "two e's", "2 blanks". */
-const countedTiles = map(
-  sequence({ count: cardinal }, { symbol: oneOf(tile, 'pluralLetter') }),
-  ({ count, symbol }) =>
-    count > 1 && count <= RACK_SIZE ? { tiles: symbol.repeat(count), isCounted: true } : null,
-);
-
-const uncountedTiles = map(oneOf(tile, 'typedRack', 'joinedLetters'), (tiles) => ({
-  tiles,
-  isCounted: false,
-}));
-
-const tileGroup = map(
-  oneOf(
-    sequence({ group: oneOf(countedTiles, uncountedTiles) }),
-    penalize(
-      sequence(oneOf('comma', sequence(optional('comma'), 'and')), optional('article'), {
-        group: oneOf(countedTiles, uncountedTiles),
-      }),
-      COSTS.tieBreaker,
-    ),
-  ),
-  ({ group }) => group,
-);
-
-/** A list of tiles that has a blank or a count: "qu#te", "q u blank t e", "two e's and an r". */
-const irregularTileList: Rule<LetterList> = map(repeat(tileGroup), (items) => {
-  const tiles = items.map((item) => item.tiles).join('');
-  const isIrregular = tiles.includes(BLANK) || items.some(({ isCounted }) => isCounted);
-  return isIrregular && /\p{L}/u.test(tiles)
-    ? { groups: [tiles], connective: 'comma', hasSequence: false, hasLettersNoun: true }
-    : null;
-});
-
-const tileList = oneOf(letterList, irregularTileList);
 
 function createCandidate(list: LetterList, minRackSize: number, blanks = ''): Constraint[] | null {
   const tiles = list.groups.join('') + blanks;
@@ -63,27 +22,6 @@ function createCandidate(list: LetterList, minRackSize: number, blanks = ''): Co
   const fallback = hasBlank ? null : requireLetters(list);
   return [{ type: 'rackCandidate', tiles, minRackSize, fallback }];
 }
-
-const tileNoun = oneOf('letters', 'rack');
-
-/** "these 3 letters: a, b, c", "the letters in the word garden". Any other number is a length. */
-const namedTileList: Rule<LetterList> = map(
-  sequence(
-    optional('article'),
-    { count: optional(cardinal) },
-    tileNoun,
-    optional('at', 'of', 'from', 'be'),
-    optional(sequence(optional('article'), 'word')),
-    { list: tileList },
-  ),
-  ({ count, list }) => {
-    const tiles = list.groups.join('');
-    const isTileCount = count === undefined || (count === tiles.length && !tiles.includes(BLANK));
-    return isTileCount ? { ...list, hasLettersNoun: true } : null;
-  },
-);
-
-const anyTileList = oneOf(namedTileList, tileList);
 
 /** "my tiles are d o g s", "with the rack aeinst?". */
 const namedRack = map(

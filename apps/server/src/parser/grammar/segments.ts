@@ -1,16 +1,15 @@
+import { oneOf, optional, penalize, sequence } from '../chart/combinators';
+import type { Match } from '../chart/match';
+import { createChart, isOverStepLimit, matchRule, type Chart } from '../chart/rule';
 import type { Constraint } from '../constraint';
 import { COSTS } from '../costs';
 import { getFillerCost, type Lattice } from '../lattice/lattice';
 import { hasReading, type Reading, type Terminal } from '../lattice/reading';
-
-import { oneOf, optional, penalize, sequence } from './combinators';
-import type { Match } from './match';
 import { patternClause } from './patterns';
 import { placementClause } from './placements';
 import { presenceClause } from './presence';
 import { puzzleClause } from './puzzles';
 import { rackClause } from './racks';
-import { createChart, isOverStepLimit, matchRule, type Chart } from './rule';
 
 /** The tokens from `start` up to the exclusive `end`, and their meaning. */
 export interface Segment {
@@ -65,6 +64,7 @@ function listMatches(
   chart: Chart,
   start: number,
 ): Match<Segment['constraints']>[] {
+  const isKnownWord = lattice[start].some(({ end, cost }) => end > start && cost === 0);
   const unsupportedMatches = hasReading(lattice[start], ['unsupported'])
     ? matchRule(unsupportedClause, chart, start)
     : [];
@@ -79,7 +79,11 @@ function listMatches(
       cost: cost + COSTS.unsupportedClause,
       value: null,
     })),
-    { end: start + 1, cost: COSTS.unrecognizedWord, value: null },
+    {
+      end: start + 1,
+      cost: isKnownWord ? COSTS.unrecognizedKeyword : COSTS.unrecognizedWord,
+      value: null,
+    },
   ];
 }
 

@@ -1,13 +1,12 @@
 import type { WordShape } from '@word-finder/engine/search';
-
+import { map, oneOf, optional, penalize, sequence } from '../chart/combinators';
+import type { Rule } from '../chart/rule';
 import { concatAll } from '../constraint';
 import { COSTS } from '../costs';
-import { map, oneOf, optional, penalize, sequence } from './combinators';
 import { requireLength } from './countFeatures';
 import { createSubstringFeature, negateFeature, type Feature } from './feature';
 import { classNoun, letterNoun } from './letters';
 import { cardinal, quantity } from './quantities';
-import type { Rule } from './rule';
 
 function createShapeFeature(shape: WordShape): Feature {
   return {
@@ -67,10 +66,10 @@ const repeatedClassMember = map(
   }),
 );
 
-/** "a double vowel". */
-const doubleClassMember = map(
+/** "a double vowel". The value lists the pairs. */
+export const doubledClass: Rule<string[]> = map(
   oneOf(sequence('double', { letters: classNoun }), sequence({ letters: classNoun }, 'double')),
-  ({ letters }) => createSubstringFeature([...letters].map((letter) => letter.repeat(2))),
+  ({ letters }) => [...letters].map((letter) => letter.repeat(2)),
 );
 
 const differentLetters = oneOf(
@@ -114,7 +113,7 @@ export const shapeFeature: Rule<Feature> = map(
     {
       feature: oneOf(
         doubleLetter,
-        doubleClassMember,
+        map(doubledClass, createSubstringFeature),
         repeatedClassMember,
         map(repeatedLetterNoun, () => REPEATED_LETTER),
         noRepeatedLetter,

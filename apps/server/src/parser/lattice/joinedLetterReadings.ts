@@ -14,11 +14,11 @@ const STRONG_INTRODUCTIONS: Terminal[] = [
   'guess',
   'start',
   'end',
-  'or',
   'rack',
 ];
 const INTRODUCTIONS: Terminal[] = [
   ...STRONG_INTRODUCTIONS,
+  'or',
   'be',
   'have',
   'possess',
@@ -44,6 +44,8 @@ const NOUN_PHRASE_OPENERS: Terminal[] = [
   'position',
   'blank',
 ];
+const AFFIX_VERBS: Terminal[] = ['start', 'end'];
+const PREPOSITIONS: Terminal[] = ['with', 'at'];
 const PLURAL_SUFFIXES = ['s', 'es', 'er'];
 
 /** Returns whether the token at `index` is in uppercase within a text that is not. */
@@ -55,29 +57,47 @@ function isKeyword({ vocabulary }: Sentence, word: string): boolean {
   return getSenseTypes(vocabulary, word).some((type) => type !== 'letterName');
 }
 
+/** Returns whether the word at `index` belongs to a verb: "starts or", "ends in", "auf er enden". */
+function isLinkedToVerb({ vocabulary }: Sentence, keywords: Reading[][], index: number): boolean {
+  if (hasReading(keywords[index - 1], AFFIX_VERBS)) {
+    return hasReading(keywords[index], ['and', 'or', ...PREPOSITIONS]);
+  }
+  return (
+    vocabulary.hasVerbFinalClauses &&
+    hasReading(keywords[index], PREPOSITIONS) &&
+    !hasReading(keywords[index - 1], PREPOSITIONS) &&
+    hasReading(keywords[index + 2], AFFIX_VERBS)
+  );
+}
+
+function canKeywordBeLetters(sentence: Sentence, keywords: Reading[][], index: number): boolean {
+  const [previous, current, next] = [keywords[index - 1], keywords[index], keywords[index + 1]];
+  const isDeterminer =
+    hasReading(current, ['article', 'number']) && hasReading(next, NOUN_PHRASE_OPENERS);
+  if (isDeterminer || isLinkedToVerb(sentence, keywords, index)) {
+    return false;
+  }
+  const isPartitive = hasReading(current, ['number']) && hasReading(next, ['of']);
+  return sentence.tokens[index].key.length <= MAX_KEYWORD_AFFIX_LENGTH
+    ? hasReading(previous, INTRODUCTIONS)
+    : hasReading(previous, STRONG_INTRODUCTIONS) && !isPartitive;
+}
+
 /** A keyword or a long word stands for its letters only where a clause expects letters. */
 function canBeLetters(sentence: Sentence, keywords: Reading[][], index: number): boolean {
   const { tokens } = sentence;
   const { kind, key } = tokens[index];
-  const [previous, current, next] = [keywords[index - 1], keywords[index], keywords[index + 1]];
+  const [previous, next] = [keywords[index - 1], keywords[index + 1]];
   if (kind !== 'word' || tokens[index - 1]?.text === ':' || isEmphasized(sentence, index)) {
     return true;
   }
-
   if (isKeyword(sentence, key)) {
-    const isDeterminer =
-      hasReading(current, ['article', 'number']) && hasReading(next, NOUN_PHRASE_OPENERS);
-    const isShort = key.length <= MAX_KEYWORD_AFFIX_LENGTH;
-    return (
-      !isDeterminer &&
-      hasReading(previous, isShort ? INTRODUCTIONS : STRONG_INTRODUCTIONS) &&
-      (isShort || !hasReading(current, ['number']))
-    );
+    return canKeywordBeLetters(sentence, keywords, index);
   }
   if (key.length <= MAX_AFFIX_LENGTH) {
     return true;
   }
-  const isAdverb = hasReading(previous, ['start', 'end']) && hasReading(next, ['with', 'at']);
+  const isAdverb = hasReading(previous, AFFIX_VERBS) && hasReading(next, PREPOSITIONS);
   const startsClause = tokens[index - 1]?.kind !== 'word';
   return (
     !isAdverb &&
@@ -85,29 +105,33 @@ function canBeLetters(sentence: Sentence, keywords: Reading[][], index: number):
   );
 }
 
+/** Returns whether the word at `index` reads as prose, like "high" in "with high score". */
+function modifiesUnknownWord({ tokens }: Sentence, keywords: Reading[][], index: number): boolean {
+  const next = tokens[index + 1];
+  return (
+    next?.kind === 'word' &&
+    next.key.length >= MAX_AFFIX_LENGTH &&
+    keywords[index + 1].length === 0 &&
+    (tokens[index].key.length >= MAX_AFFIX_LENGTH ||
+      hasReading(keywords[index], ['article', 'not']))
+  );
+}
+
 function getJoinedLettersCost(sentence: Sentence, keywords: Reading[][], index: number): number {
-  const { tokens } = sentence;
-  const { kind, key } = tokens[index];
+  const { kind, key } = sentence.tokens[index];
   if (kind !== 'word' || isEmphasized(sentence, index)) {
     return 0;
   }
-
-  const next = tokens[index + 1];
-  const precedesUnknownWord =
-    next?.kind === 'word' && next.key.length >= MAX_AFFIX_LENGTH && !keywords[index + 1].length;
-  const isProse = key.length >= MAX_AFFIX_LENGTH || hasReading(keywords[index], ['article', 'not']);
-  const joinsVerbs =
-    hasReading(keywords[index], ['and', 'or']) && hasReading(keywords[index - 1], ['start', 'end']);
-  if ((precedesUnknownWord && isProse) || joinsVerbs) {
+  if (modifiesUnknownWord(sentence, keywords, index)) {
     return COSTS.sequenceInProse;
   }
-  if (key.length <= MAX_KEYWORD_AFFIX_LENGTH && hasReading(keywords[index], ['with'])) {
-    return COSTS.danglingPreposition;
+  if (!isKeyword(sentence, key)) {
+    return key.length > MAX_AFFIX_LENGTH ? COSTS.unlikelySequence : COSTS.sequence;
   }
-  if (isKeyword(sentence, key)) {
-    return key.length > MAX_KEYWORD_AFFIX_LENGTH ? COSTS.keywordSequence : COSTS.unlikelySequence;
+  if (key.length > MAX_KEYWORD_AFFIX_LENGTH) {
+    return COSTS.keywordSequence;
   }
-  return key.length > MAX_AFFIX_LENGTH ? COSTS.unlikelySequence : COSTS.sequence;
+  return hasReading(keywords[index], ['with']) ? COSTS.danglingPreposition : COSTS.unlikelySequence;
 }
 
 /** Returns the letter of which `word` is a plural: "Es" gives E, and Spanish "erres" gives R. */

@@ -1,5 +1,4 @@
 import { foldText, getConsonants, getVowels } from '@word-finder/engine/rules';
-
 import { COSTS } from '../costs';
 import {
   findCorrections,

@@ -21,6 +21,17 @@ function startsList(tokens: Token[], keywords: Reading[][], index: number): bool
   );
 }
 
+/** Returns whether the word at `index` is the object of its clause: "with a starting with k". */
+function endsClause(keywords: Reading[][], index: number): boolean {
+  const precedesVerb =
+    hasReading(keywords[index + 1], ['start', 'end']) &&
+    hasReading(keywords[index + 2], ['with', 'at']);
+  return (
+    hasReading(keywords[index - 1], ['with', 'without', 'contain', 'not']) &&
+    (precedesVerb || hasReading(keywords[index + 1], ['filler', 'question']))
+  );
+}
+
 function getImpossibleTypes(tokens: Token[], keywords: Reading[][], index: number): Terminal[] {
   const next = tokens[index + 1];
   const precedes = (types: Terminal[]): boolean =>
@@ -29,7 +40,7 @@ function getImpossibleTypes(tokens: Token[], keywords: Reading[][], index: numbe
   if (!next || /^[,.;!?)]/.test(next.text) || precedes(['but'])) {
     return ['article', ...LINKING_WORDS, ...CONJUNCTIONS];
   }
-  if (precedes(['or', 'nor', 'with', 'without'])) {
+  if (precedes(['or', 'nor', 'with', 'without']) || endsClause(keywords, index)) {
     return ['article', ...LINKING_WORDS];
   }
   if ([1, 2, 3].every((offset) => isOneLetter(tokens[index + offset]))) {

@@ -1,5 +1,4 @@
 import { foldText, LANGUAGES, type LanguageCode } from '@word-finder/engine/rules';
-
 import type { SenseType, Vocabulary } from '../vocabulary/vocabulary';
 import type { Token } from './tokenize';
 

@@ -1,5 +1,4 @@
 import { BLANK } from '@word-finder/engine/rules';
-
 import { COSTS } from '../costs';
 import { foldLetters, type Reading, type Sentence, type Terminal } from './reading';
 import type { Token } from './tokenize';

@@ -1,5 +1,4 @@
 import type { WordFilter } from '@word-finder/engine/search';
-
 import { removeDuplicateLetters, selectConstraints, type Constraint } from '../constraint';
 
 /**

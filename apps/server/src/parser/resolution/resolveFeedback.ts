@@ -1,6 +1,5 @@
 import { MAX_WORD_LENGTH } from '@word-finder/engine/rules';
 import type { WordFilter } from '@word-finder/engine/search';
-
 import {
   getNegation,
   removeLetters,

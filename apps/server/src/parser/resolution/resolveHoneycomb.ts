@@ -1,6 +1,5 @@
 import { BLANK, MAX_WORD_LENGTH } from '@word-finder/engine/rules';
 import { HONEYCOMB_LETTER_COUNT, MIN_HONEYCOMB_LENGTH } from '@word-finder/engine/search';
-
 import { hasMode, removeDuplicateLetters, selectConstraints, type Constraint } from '../constraint';
 import { mergeLengths } from './mergeFilters';
 

@@ -1,6 +1,11 @@
-import { BLANK, MAX_WORD_LENGTH } from '@word-finder/engine/rules';
-
-import { hasMode, selectConstraints, type Constraint, type RackCandidate } from '../constraint';
+import { BLANK, MAX_WORD_LENGTH, MIN_WORD_LENGTH } from '@word-finder/engine/rules';
+import {
+  hasMode,
+  MAX_BLANK_COUNT,
+  selectConstraints,
+  type Constraint,
+  type RackCandidate,
+} from '../constraint';
 
 export interface Rack {
   tiles: string;
@@ -8,7 +13,6 @@ export interface Rack {
   sources: Constraint[];
 }
 
-const MAX_BLANK_COUNT = 2;
 /** With a verb such as "make", this many letters are a rack after any introduction. */
 const MIN_IMPLIED_RACK_SIZE = 3;
 
@@ -43,15 +47,20 @@ function buildRack(candidate: RackCandidate, additions: Constraint[]): Rack {
 
 /**
  * Returns the rack of a request, if any. A list of letters is a rack if it is long enough for its
- * introduction and can form a word of `minLength`: "a 7-letter word using q, u, i and z" has none.
+ * introduction and for one of the ascending `lengths`: "a 7-letter word using q, u, i and z" has none.
  */
-export function resolveRack(constraints: Constraint[], minLength: number): Rack | undefined {
+export function resolveRack(constraints: Constraint[], lengths: number[]): Rack | undefined {
   const additions = constraints.filter(({ type }) => type === 'blanks' || type === 'boardLetters');
   const isRackImplied =
     additions.length > 0 || hasMode(constraints, 'make', 'anagram', 'allTiles', 'reusable');
 
   function isRack({ tiles, minRackSize }: RackCandidate): boolean {
-    if (tiles.includes(BLANK) || (isRackImplied && tiles.length >= MIN_IMPLIED_RACK_SIZE)) {
+    const exceedsWord = tiles.length > (lengths.at(-1) ?? MAX_WORD_LENGTH);
+    if (
+      tiles.includes(BLANK) ||
+      exceedsWord ||
+      (isRackImplied && tiles.length >= MIN_IMPLIED_RACK_SIZE)
+    ) {
       return true;
     }
     return tiles.length >= minRackSize && !/^AEIOUY?$/.test(tiles);
@@ -61,5 +70,5 @@ export function resolveRack(constraints: Constraint[], minLength: number): Rack 
     .filter((candidate) => isRack(candidate) && isWithinLimits(candidate.tiles))
     .sort((first, second) => second.tiles.length - first.tiles.length)
     .map((candidate) => buildRack(candidate, additions))
-    .find(({ tiles }) => tiles.length >= minLength || tiles.includes(BLANK));
+    .find(({ tiles }) => tiles.length >= (lengths[0] ?? MIN_WORD_LENGTH) || tiles.includes(BLANK));
 }

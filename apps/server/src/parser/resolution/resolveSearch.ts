@@ -1,6 +1,5 @@
-import { BLANK, MIN_WORD_LENGTH, RACK_SIZE } from '@word-finder/engine/rules';
+import { BLANK, RACK_SIZE } from '@word-finder/engine/rules';
 import type { WordFilter } from '@word-finder/engine/search';
-
 import { hasMode, removeDuplicateLetters, type Constraint } from '../constraint';
 import { mergeFilters, mergeLengths } from './mergeFilters';
 import { excludeUnconfirmed, resolveFeedback, resolveGuess } from './resolveFeedback';
@@ -69,8 +68,8 @@ export function resolveSearch(clauseConstraints: Constraint[]): Search {
   const constraints = resolveHoneycomb(clauseConstraints);
   const areTilesReusable = hasMode(constraints, 'reusable');
   const statedLengths = mergeLengths(constraints);
-  const minLength = statedLengths?.[0] ?? getImpliedLength(constraints, undefined);
-  const rack = resolveRack(constraints, (!areTilesReusable && minLength) || MIN_WORD_LENGTH);
+  const puzzleLengths = hasMode(constraints, 'dailyPuzzle') ? [DAILY_PUZZLE_WORD_LENGTH] : [];
+  const rack = resolveRack(constraints, areTilesReusable ? [] : (statedLengths ?? puzzleLengths));
   const impliedLength = statedLengths ? undefined : getImpliedLength(constraints, rack);
   const wordLength = statedLengths?.length === 1 ? statedLengths[0] : impliedLength;
 

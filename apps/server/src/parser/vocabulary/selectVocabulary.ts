@@ -1,5 +1,4 @@
 import { LANGUAGE_CODES, type LanguageCode } from '@word-finder/engine/rules';
-
 import { findCorrections, VOCABULARIES, type Vocabulary } from './vocabulary';
 
 const MIN_TYPO_LENGTH = 5;

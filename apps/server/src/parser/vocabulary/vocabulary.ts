@@ -1,6 +1,5 @@
 import { LANGUAGE_CODES, type LanguageCode } from '@word-finder/engine/rules';
 import { getSpokenTerms, type SpokenTerm } from '@word-finder/engine/speech';
-
 import { isWithinOneEdit, normalizeWord } from './spelling';
 import { DANISH } from './tables/da';
 import { GERMAN } from './tables/de';

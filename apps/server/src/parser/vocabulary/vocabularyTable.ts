@@ -44,6 +44,7 @@ type LocationConcept =
   | 'anywhere'
   | 'adjacent'
   | 'followedBy'
+  | 'follows'
   | 'inOrder'
   | 'anyOrder';
 

@@ -50,6 +50,7 @@ export const DANISH: VocabularyTable = {
     anywhere: 'i, i (sig|ordet), indeni, et (|eller andet )sted, hvor som helst',
     adjacent: 'i træk, på stribe, efter hinanden, ved siden af hinanden, sammen',
     followedBy: '(fulgt|efterfulgt) af, derefter',
+    follows: 'efter (|sig), bagefter',
     inOrder: 'i (|den |denne )rækkefølge',
     anyOrder: 'i (vilkårlig|hvilken som helst|tilfældig) rækkefølge',
     exactly: 'præcis(|t), nøjagtig(|t), netop',

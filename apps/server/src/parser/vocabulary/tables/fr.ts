@@ -55,6 +55,7 @@ export const FRENCH: VocabularyTable = {
     adjacent: `à la suite, de suite, consécuti(f|fs|ve|ves), côte à côte, d'affilée, ensemble,
       collé(s|es), (|qui )se suivent`,
     followedBy: "suivi(|e|s|es) (de|d'|du|par), puis",
+    follows: 'après, derrière',
     inOrder: "dans (cet |l')ordre",
     anyOrder: "dans n'importe quel ordre, dans le désordre, peu importe l'ordre",
     exactly: 'exactement, précisément, pile',

@@ -50,6 +50,7 @@ export const DUTCH: VocabularyTable = {
     anywhere: 'ergens, erin, er in, in het woord',
     adjacent: '(achter|naast|na) elkaar, op (|een )rij, opeenvolgende, samen',
     followedBy: 'gevolgd door, dan, daarna',
+    follows: 'erna, erachter',
     inOrder: 'in (die|deze) volgorde, op volgorde',
     anyOrder: 'in willekeurige volgorde',
     exactly: 'precies, exact',

@@ -50,6 +50,7 @@ export const NORWEGIAN: VocabularyTable = {
     anywhere: 'i, i (seg|ordet), inni, et (|eller annet )sted, hvor som helst',
     adjacent: 'på rad, etter (hverandre|kvarandre), ved siden av hverandre, sammen, saman',
     followedBy: '(fulgt|etterfulgt) av, deretter',
+    follows: 'etter (|seg)',
     inOrder: 'i (|den |denne )rekkefølge(|n)',
     anyOrder: 'i (vilkårlig|hvilken som helst|valgfri) rekkefølge',
     exactly: 'nøyaktig, akkurat, eksakt, presis',

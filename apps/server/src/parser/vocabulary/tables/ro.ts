@@ -51,6 +51,7 @@ export const ROMANIAN: VocabularyTable = {
     anywhere: 'oriunde, undeva, în (cuvânt|interior|componență|ele)',
     adjacent: 'la rând, consecutiv(|e|i), alăturat(e|i), împreună, una (după|lângă) alta',
     followedBy: 'urmat(|ă) de, apoi',
+    follows: 'după (|el|ea)',
     inOrder: 'în (|această )ordine, în ordinea (asta|aceasta)',
     anyOrder: 'în orice ordine',
     exactly: 'exact, fix',

@@ -50,6 +50,7 @@ export const SWEDISH: VocabularyTable = {
     anywhere: 'i, i (sig|ordet), inuti, någonstans, var som helst',
     adjacent: 'i (rad|följd), på (rad|raken), (efter|bredvid|intill) varandra, tillsammans, ihop',
     followedBy: 'följ(t|d|s) av, sedan, sen',
+    follows: 'efter (|sig)',
     inOrder: 'i (|den |denna )ordning(|en)',
     anyOrder: 'i (valfri|godtycklig) ordning, i vilken ordning som helst',
     exactly: 'exakt, precis',

@@ -1,6 +1,6 @@
+import { COSTS } from '../costs';
 import type { Lattice } from '../lattice/lattice';
 import type { Terminal } from '../lattice/reading';
-import { COSTS } from '../costs';
 import { addMatch, type Match } from './match';
 import { canFollowSkip, findSkips, type Skip } from './skipFiller';
 

@@ -1,0 +1,71 @@
+import { BLANK, RACK_SIZE } from '@word-finder/engine/rules';
+import { map, oneOf, optional, penalize, repeat, sequence } from '../chart/combinators';
+import type { Rule } from '../chart/rule';
+import { MAX_BLANK_COUNT } from '../constraint';
+import { COSTS } from '../costs';
+import { letterList, type LetterList } from './letters';
+import { cardinal } from './quantities';
+
+const tile = oneOf(
+  'singleLetter',
+  map('blank', () => BLANK),
+);
+
+/** "two e's", "2 blanks". */
+const countedTiles = map(
+  sequence({ count: cardinal }, { symbol: oneOf(tile, 'pluralLetter') }),
+  ({ count, symbol }) => {
+    const maxCount = symbol === BLANK ? MAX_BLANK_COUNT : RACK_SIZE;
+    return count > 1 && count <= maxCount ? { tiles: symbol.repeat(count), isCounted: true } : null;
+  },
+);
+
+const uncountedTiles = map(oneOf(tile, 'typedRack', 'joinedLetters'), (tiles) => ({
+  tiles,
+  isCounted: false,
+}));
+
+const tileGroup = map(
+  oneOf(
+    sequence({ group: oneOf(countedTiles, uncountedTiles) }),
+    penalize(
+      sequence(oneOf('comma', sequence(optional('comma'), 'and')), optional('article'), {
+        group: oneOf(countedTiles, uncountedTiles),
+      }),
+      COSTS.tieBreaker,
+    ),
+  ),
+  ({ group }) => group,
+);
+
+/** A list of tiles that has a blank or a count: "qu#te", "q u blank t e", "two e's and an r". */
+export const irregularTileList: Rule<LetterList> = map(repeat(tileGroup), (items) => {
+  const tiles = items.map((item) => item.tiles).join('');
+  const isIrregular = tiles.includes(BLANK) || items.some(({ isCounted }) => isCounted);
+  return isIrregular && /\p{L}/u.test(tiles)
+    ? { groups: [tiles], connective: 'comma', hasSequence: false, hasLettersNoun: true }
+    : null;
+});
+
+export const tileList = oneOf(letterList, irregularTileList);
+
+export const tileNoun = oneOf('letters', 'rack');
+
+/** "these 3 letters: a, b, c", "the letters in the word garden". Any other number is a length. */
+export const namedTileList: Rule<LetterList> = map(
+  sequence(
+    optional('article'),
+    { count: optional(cardinal) },
+    tileNoun,
+    optional('at', 'of', 'from', 'be'),
+    optional(sequence(optional('article'), 'word')),
+    { list: tileList },
+  ),
+  ({ count, list }) => {
+    const tiles = list.groups.join('');
+    const isTileCount = count === undefined || (count === tiles.length && !tiles.includes(BLANK));
+    return isTileCount ? { ...list, hasLettersNoun: true } : null;
+  },
+);
+
+export const anyTileList = oneOf(namedTileList, tileList);
