@@ -6,16 +6,22 @@ import appConfig from '../../../apps/mobile/app.json';
 const GOOGLE_SAMPLE_PUBLISHER_ID = 'ca-app-pub-3940256099942544';
 
 export function registerReleaseChecks(): void {
-  const { serverUrl, sentryDsn, bannerAdUnitIds } = appConfig.buildSettings;
+  const { serverUrl, termsUrl, supportEmail, sentryDsn, bannerAdUnitIds } = appConfig.buildSettings;
   const adsConfig = appConfig['react-native-google-mobile-ads'];
 
-  test('serverUrl is an HTTPS address outside the reserved .example domain', () => {
-    assert.equal(new URL(serverUrl).protocol, 'https:');
-    assert.doesNotMatch(new URL(serverUrl).hostname, /\.example$/);
-  });
+  for (const [name, url] of Object.entries({ serverUrl, termsUrl })) {
+    test(`${name} is an HTTPS address outside the reserved .example domain`, () => {
+      assert.equal(new URL(url).protocol, 'https:');
+      assert.doesNotMatch(new URL(url).hostname, /\.example$/);
+    });
+  }
 
   test('serverUrl has no trailing slash', () => {
     assert.doesNotMatch(serverUrl, /\/$/);
+  });
+
+  test('supportEmail is outside the reserved .example domain', () => {
+    assert.doesNotMatch(supportEmail, /\.example$/);
   });
 
   test('sentryDsn is set', () => {
