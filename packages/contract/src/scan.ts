@@ -10,6 +10,9 @@ export const MAX_IMAGE_BASE64_LENGTH = 8_000_000;
 /** The app cancels a scan that has no result after this duration, retries included. */
 export const SCAN_TIMEOUT_MS = 20_000;
 
+/** A cell whose confidence is below this value is shown to the player for review. */
+export const UNCERTAIN_CELL_THRESHOLD = 0.9;
+
 const requestIdSchema = z.uuid().describe('Identifies one scan. A transport retry reuses it.');
 
 export const scanRequestSchema = balanceRequestSchema.extend({

@@ -41,9 +41,9 @@ test('passes the decoded image and the language to the recognizer', async () => 
 
 describe('failure', () => {
   test.each([
-    ['noBoard', 'board_unreadable'],
-    ['boardCutOff', 'board_unreadable'],
-    ['tooBlurred', 'board_unreadable'],
+    ['noBoard', 'no_board'],
+    ['boardCutOff', 'board_cut_off'],
+    ['tooBlurred', 'too_blurred'],
     ['corruptImage', 'invalid_image'],
   ])('reports the refusal %s as %s and charges nothing', async (reason, code) => {
     server.dependencies.recognizer.recognizeBoard.mockResolvedValue({ status: 'refused', reason });

@@ -28,9 +28,9 @@ const REFUSAL_ERRORS: Record<RefusalReason, [code: ErrorCode, message: string]> 
     'request_too_large',
     `imageBase64 exceeds the limit of ${MAX_IMAGE_PIXELS} pixels.`,
   ],
-  noBoard: ['board_unreadable', 'The image shows no board.'],
-  boardCutOff: ['board_unreadable', 'Part of the board is outside the image.'],
-  tooBlurred: ['board_unreadable', 'The image is too blurred.'],
+  noBoard: ['no_board', 'The image shows no board.'],
+  boardCutOff: ['board_cut_off', 'Part of the board is outside the image.'],
+  tooBlurred: ['too_blurred', 'The image is too blurred.'],
 };
 
 /** Recognizes the image of `request` and charges one credit, once and only on success. */
