@@ -12,6 +12,8 @@ function createNodeProject(displayName, directories, overrides = {}) {
     testMatch: ['**/*.test.ts'],
     transform: { '\\.(ts|m?js)$': ['babel-jest', BABEL_OPTIONS] },
     setupFiles: ['<rootDir>/jest.setup.js'],
+    // A global lookup through the sandbox is slow enough to dominate a hot loop.
+    sandboxInjectedGlobals: ['Math'],
     ...overrides,
   };
 }

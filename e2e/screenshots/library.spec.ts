@@ -1,5 +1,5 @@
 import type { AppDriver } from '../AppDriver';
-import { chooseWordList, generateWordList, openImport } from '../wordLists';
+import { chooseWordList, generateWordList, openImport } from '../flows/wordLists';
 import { defineScenes } from './defineScenes';
 
 async function openSavedWords(app: AppDriver, tab: 'queries' | 'favorites', words: string[]) {

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from '../AppDriver';
-import { chooseWordList, generateWordList } from '../wordLists';
+import { chooseWordList, generateWordList } from '../flows/wordLists';
 
 test('an imported list is searched after a restart', async ({ app }) => {
   await chooseWordList(app, '\ufeffzzxq\r\nQXZZ a made-up word\r\n\r\nzzxq\r\n');

@@ -1,5 +1,13 @@
-import type { CoachApi } from '../src/services/coachApi';
+import { ApiError, type ApiFailure } from '../src/services/apiClient';
 
-export function createFakeCoachApi(overrides: Partial<CoachApi> = {}): CoachApi {
-  return { scanBoard: jest.fn(), cancelScan: jest.fn(), parseRequest: jest.fn(), ...overrides };
+export { createFakeCoachApi, createScanResponse, PARSE_RESPONSE } from '../dev/coachApi.fake';
+
+/** Returns a method that always rejects with `code`. */
+export function createFailingRequest(code: ApiFailure) {
+  return jest.fn().mockRejectedValue(new ApiError('/test', code));
+}
+
+/** Returns a method that never settles. */
+export function createHangingRequest() {
+  return jest.fn().mockReturnValue(new Promise(() => undefined));
 }

@@ -1,13 +1,16 @@
+import type { Balance } from '@word-finder/contract';
 import type { LexiconInput } from '@word-finder/engine/lexicon';
 import { Fragment } from 'react';
 
-import { fakeAds } from '../dev/ads.fake';
+import { createFakeAds } from '../dev/ads.fake';
 import { createLokiDatabase } from '../dev/database.fake';
-import { writeBatch } from '../src/database/defineTable';
-import { entitlementsTable } from '../src/database/entitlements';
+import { saveBalance } from '../src/database/balance';
 import { saveSettings, type Settings } from '../src/database/settings';
+import type { Billing } from '../src/services/billing';
+import type { CoachApi } from '../src/services/coachApi';
 import type { Services } from '../src/services/services';
-import { createTestCamera } from './camera.fake';
+import { createBalance, createFakeBilling } from './billing.fake';
+import { createTestCamera, TEST_PHOTO } from './camera.fake';
 import { createFakeCoachApi } from './coachApi.fake';
 import { fakeDefinitions } from './definitions.fake';
 import { createTestDevice } from './device.fake';
@@ -19,47 +22,42 @@ export interface TestOptions {
   words?: readonly LexiconInput[];
   wordsByDictionary?: Record<string, readonly LexiconInput[]>;
   settings?: Partial<Settings>;
+  balance?: Partial<Balance>;
   isSubscriber?: boolean;
   isOnline?: boolean;
   languageTags?: string[];
+  billing?: Partial<Billing>;
+  coachApi?: Partial<CoachApi>;
   services?: Partial<Omit<Services, 'device'>>;
 }
 
-export async function createTestServices({
-  words = [],
-  wordsByDictionary,
-  settings = {},
-  isSubscriber = false,
-  isOnline,
-  languageTags,
-  services: overrides,
-}: TestOptions = {}) {
-  const services = {
-    ads: fakeAds,
-    assets: createFakeAssets({ 'en-tournament': words, ...wordsByDictionary }),
+export async function createTestServices(options: TestOptions = {}) {
+  const database = createLokiDatabase({ isPersistent: false });
+  const balance = createBalance({
+    subscriptionActive: options.isSubscriber ?? false,
+    ...options.balance,
+  });
+  await saveSettings(database, options.settings ?? {});
+  await saveBalance(database, balance);
+
+  return {
+    ads: createFakeAds(() => true),
+    assets: createFakeAssets({
+      'en-tournament': options.words ?? [],
+      ...options.wordsByDictionary,
+    }),
+    billing: { ...createFakeBilling(database, balance), ...options.billing },
     camera: createTestCamera(),
-    coachApi: createFakeCoachApi(),
+    coachApi: { ...createFakeCoachApi(balance), ...options.coachApi },
     crashReporter: { setEnabled: jest.fn(), reportError: jest.fn() },
-    database: createLokiDatabase({ isPersistent: false }),
+    database,
     definitions: fakeDefinitions,
-    device: createTestDevice({ isOnline, languageTags }),
+    device: createTestDevice(options),
     documentPicker: { pickTextFile: async () => null },
     files: createMemoryFileStore(),
-    photoLibrary: { pickPhoto: async () => null },
+    photoLibrary: { pickPhoto: async () => TEST_PHOTO },
     sheetPresentation: { options: { presentation: 'formSheet' }, Frame: Fragment },
     speech: createTestSpeech(),
-    ...overrides,
+    ...options.services,
   } satisfies Services;
-
-  await saveSettings(services.database, settings);
-  await writeBatch(services.database, () => [
-    entitlementsTable.prepareSave({
-      id: 'entitlement',
-      subscriptionActive: isSubscriber,
-      expiresAt: null,
-      packCredits: 0,
-      lastSyncedAt: Date.now(),
-    }),
-  ]);
-  return services;
 }

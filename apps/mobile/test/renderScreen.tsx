@@ -29,6 +29,8 @@ export async function renderScreen<Name extends keyof RouteParams>(
 /** Unmounts the app and renders it again on the same database and files. */
 export async function restartApp(services: Services, name: keyof RouteParams) {
   await screen.unmount();
+  // Writes run in order, so this one finishes after those that the app has started.
+  await services.database.write(async () => undefined);
   await renderApp(services, name);
 }
 

@@ -3,7 +3,7 @@ export const CONTROL_CHOICES = {
   network: ['online', 'offline'],
   cameraPermission: ['granted', 'denied', 'unavailable'],
   speechPermission: ['granted', 'denied', 'unavailable'],
-  storeOutcome: ['purchased', 'pending', 'cancelled', 'refused', 'unavailable'],
+  storeOutcome: ['purchased', 'pending', 'cancelled', 'refused', 'unavailable', 'unresponsive'],
   adOutcome: ['filled', 'noFill'],
   textScale: ['1', '1.5', '2'],
 } as const;

@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { RootNavigator, type RootNavigatorProps } from '../navigation/RootNavigator';
 import type { Services } from '../services/services';
 import { DictionariesProvider } from '../state/dictionaries';
+import { CreditsProvider } from '../state/entitlement';
 import { ServicesContext } from '../state/services';
 import { SettingsProvider } from '../state/settings';
+import { BackgroundTasks } from './BackgroundTasks';
 import { ErrorBoundary } from './ErrorBoundary';
 import { InterfaceProvider } from './InterfaceProvider';
 import { QueryProvider } from './QueryProvider';
@@ -20,9 +22,12 @@ export function App({ services, initialState }: AppProps): ReactNode {
         <QueryProvider>
           <SettingsProvider>
             <DictionariesProvider>
-              <InterfaceProvider>
-                <RootNavigator initialState={initialState} />
-              </InterfaceProvider>
+              <CreditsProvider>
+                <BackgroundTasks />
+                <InterfaceProvider>
+                  <RootNavigator initialState={initialState} />
+                </InterfaceProvider>
+              </CreditsProvider>
             </DictionariesProvider>
           </SettingsProvider>
         </QueryProvider>

@@ -20,6 +20,7 @@ interface Table<Row> {
   /** Inserts `row`, or replaces the row that has its id. */
   prepareSave(row: Row): Operation;
   prepareDelete(...clauses: Q.Clause[]): Operation;
+  prepareDeleteById(id: string): Operation;
 }
 
 /**
@@ -48,6 +49,13 @@ export function defineTable<Row extends { id: string }>(
       const value = row[columnName as keyof Row];
       record._setRaw(columnName, type === 'json' ? JSON.stringify(value) : (value as Q.Value));
     }
+  }
+
+  function prepareDelete(...clauses: Q.Clause[]): Operation {
+    return async (database) => {
+      const records = await database.get(name).query(clauses).fetch();
+      return () => records.map((record) => record.prepareDestroyPermanently());
+    };
   }
 
   return {
@@ -88,12 +96,8 @@ export function defineTable<Row extends { id: string }>(
       ];
     },
 
-    prepareDelete:
-      (...clauses) =>
-      async (database) => {
-        const records = await database.get(name).query(clauses).fetch();
-        return () => records.map((record) => record.prepareDestroyPermanently());
-      },
+    prepareDelete,
+    prepareDeleteById: (id) => prepareDelete(Q.where('id', id)),
   };
 }
 

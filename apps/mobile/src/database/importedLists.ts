@@ -36,7 +36,7 @@ export function deleteImportedList(
   replacementId: string,
 ): Promise<void> {
   return writeBatch(database, async () => [
-    importedListsTable.prepareDelete(Q.where('id', id)),
+    importedListsTable.prepareDeleteById(id),
     ...(await prepareFavoritesMove(database, id, replacementId)),
   ]);
 }

@@ -115,7 +115,7 @@ export function recordQuery(database: Database, query: NewQuery): Promise<void> 
 }
 
 export function deleteQuery(database: Database, { id }: Query): Promise<void> {
-  return writeBatch(database, () => [queriesTable.prepareDelete(Q.where('id', id))]);
+  return writeBatch(database, () => [queriesTable.prepareDeleteById(id)]);
 }
 
 export function clearQueries(database: Database): Promise<void> {

@@ -1,18 +1,27 @@
 import { appSchema } from '@nozbe/watermelondb';
 
+import { dailyAllowancesTable, entitlementsTable } from './balance';
+import { boardScansTable } from './boardScans';
+import { coachPlaysTable } from './coachPlays';
 import { dailySessionsTable } from './dailySessions';
-import { entitlementsTable } from './entitlements';
 import { favoritesTable } from './favorites';
+import { gamesTable } from './games';
 import { importedListsTable } from './importedLists';
 import { queriesTable } from './queries';
+import { scanCancellationsTable } from './scanCancellations';
 import { settingsTable } from './settings';
 
 export const TABLES = [
+  boardScansTable,
+  coachPlaysTable,
+  dailyAllowancesTable,
   dailySessionsTable,
   entitlementsTable,
   favoritesTable,
+  gamesTable,
   importedListsTable,
   queriesTable,
+  scanCancellationsTable,
   settingsTable,
 ];
 

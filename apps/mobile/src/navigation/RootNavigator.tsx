@@ -4,7 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AnagramScreen } from '../features/anagram/AnagramScreen';
-import { BoardCoachScreen } from '../features/boardCoach/BoardCoachScreen';
+import { BoardEditorScreen } from '../features/boardCoach/BoardEditorScreen';
+import { CaptureScreen } from '../features/boardCoach/CaptureScreen';
+import { GamesScreen } from '../features/boardCoach/GamesScreen';
+import { PlaysScreen } from '../features/boardCoach/PlaysScreen';
+import { ScanScreen } from '../features/boardCoach/ScanScreen';
 import { CrosswordScreen } from '../features/crossword/CrosswordScreen';
 import { DailyFiveScreen } from '../features/dailyFive/DailyFiveScreen';
 import { DictionaryPickerScreen } from '../features/dictionaryPicker/DictionaryPickerScreen';
@@ -25,6 +29,7 @@ import { useTheme } from '../ui/theme/ThemeProvider';
 import { DictionaryChip } from '../widgets/DictionaryChip';
 import type { RouteParams } from './routes';
 import {
+  DARK_SCREEN_OPTIONS,
   MODAL_OPTIONS,
   renderScreenLayout,
   SCREEN_OPTIONS,
@@ -102,9 +107,21 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactNode {
         />
         <Stack.Screen
           name="boardCoach"
-          component={BoardCoachScreen}
+          component={CaptureScreen}
+          options={{ ...DARK_SCREEN_OPTIONS, title: t('tools.boardCoach.name') }}
+        />
+        <Stack.Screen
+          name="scan"
+          component={ScanScreen}
           options={{ title: t('tools.boardCoach.name') }}
         />
+        <Stack.Screen
+          name="boardEditor"
+          component={BoardEditorScreen}
+          options={{ title: t('editor.title') }}
+        />
+        <Stack.Screen name="plays" component={PlaysScreen} options={{ title: t('plays.title') }} />
+        <Stack.Screen name="games" component={GamesScreen} options={{ title: t('games.title') }} />
 
         <Stack.Screen
           name="dictionaryPicker"

@@ -1,5 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { BoardScan } from '../database/boardScans';
+import type { Game } from '../database/games';
 import type { QueryInput, QueryTool } from '../database/queries';
 
 export interface WordDetailParams {
@@ -16,7 +18,12 @@ export interface WordDetailParams {
 export type RouteParams = Record<QueryTool, QueryInput | undefined> & {
   home: undefined;
   dailyFive: undefined;
-  boardCoach: undefined;
+  /** With `game`, the photo or the typing continues that game. */
+  boardCoach: { game: Game } | undefined;
+  boardEditor: { game: Game; beforePlay?: Pick<Game, 'grid' | 'rack'> };
+  scan: { scan: BoardScan };
+  plays: { gameId: string };
+  games: undefined;
   wordDetail: WordDetailParams;
   dictionaryPicker: undefined;
   importList: undefined;

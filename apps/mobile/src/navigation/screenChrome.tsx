@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../ui/controls/IconButton';
 import { Toast } from '../ui/overlays/Toast';
-import { useTheme } from '../ui/theme/ThemeProvider';
+import { DARK_COLORS } from '../ui/theme/colors';
+import { ThemeProvider, useTheme } from '../ui/theme/ThemeProvider';
 import { TEXT_VARIANTS } from '../ui/theme/tokens';
 import { useAppNavigation } from './useAppNavigation';
 
@@ -38,6 +39,16 @@ export const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 export const MODAL_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'modal',
   headerLeft: () => <BackButton isModal />,
+};
+
+export const DARK_SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerStyle: { backgroundColor: DARK_COLORS.background },
+  headerTintColor: DARK_COLORS.text,
+  headerLeft: () => (
+    <ThemeProvider isDark>
+      <BackButton />
+    </ThemeProvider>
+  ),
 };
 
 /** Each screen draws the toast while it is focused, because a native modal covers the root view. */

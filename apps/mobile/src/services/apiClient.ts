@@ -13,6 +13,9 @@ export class ApiError extends Error {
   }
 }
 
+/** Android's HTTP client has no timeout of its own. */
+const REQUEST_TIMEOUT_MS = 30_000;
+
 interface ApiClientOptions {
   serverUrl: string;
   getInstallId(): Promise<string>;
@@ -29,21 +32,30 @@ export interface ApiClient {
 }
 
 export function createApiClient({ serverUrl, getInstallId }: ApiClientOptions): ApiClient {
-  return {
-    async postJson(path, body, resultSchema, signal) {
-      function throwNetworkError(): never {
-        throw new ApiError(path, 'network');
-      }
-
+  async function sendRequest(
+    path: string,
+    body: object,
+    signal?: AbortSignal,
+  ): Promise<{ isOk: boolean; payload: unknown }> {
+    const installId = await getInstallId();
+    const timeoutSignal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+    try {
       const response = await fetch(serverUrl + path, {
         method: 'POST',
         headers: { 'content-type': 'application/json' },
-        body: JSON.stringify({ ...body, installId: await getInstallId() }),
-        signal,
-      }).catch(throwNetworkError);
-      const payload: unknown = await response.json().catch(throwNetworkError);
+        body: JSON.stringify({ ...body, installId }),
+        signal: signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal,
+      });
+      return { isOk: response.ok, payload: await response.json() };
+    } catch {
+      throw new ApiError(path, 'network');
+    }
+  }
 
-      if (!response.ok) {
+  return {
+    async postJson(path, body, resultSchema, signal) {
+      const { isOk, payload } = await sendRequest(path, body, signal);
+      if (!isOk) {
         throw new ApiError(path, errorResponseSchema.safeParse(payload).data?.code ?? 'network');
       }
       return resultSchema.parse(payload);

@@ -10,6 +10,7 @@ import {
 } from '@word-finder/contract';
 
 import type { ApiClient } from './apiClient';
+import { getUtcOffsetMinutes } from './localDate';
 
 /** The server's board reader and request parser. Each method rejects with an `ApiError`. */
 export interface CoachApi {
@@ -19,10 +20,6 @@ export interface CoachApi {
   ): Promise<ScanResponse>;
   cancelScan(requestId: string): Promise<CancelScanResponse>;
   parseRequest(request: Omit<ParseRequest, 'installId'>): Promise<ParseResponse>;
-}
-
-function getUtcOffsetMinutes(): number {
-  return -new Date().getTimezoneOffset();
 }
 
 export function createHttpCoachApi(apiClient: ApiClient): CoachApi {

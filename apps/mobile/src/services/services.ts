@@ -4,6 +4,7 @@ import type { ComponentType, ReactNode } from 'react';
 
 import type { Database } from '../database/createDatabase';
 import type { Ads } from './ads';
+import type { Billing } from './billing';
 import type { Camera, PhotoLibrary } from './camera';
 import type { CoachApi } from './coachApi';
 import type { CrashReporter } from './crashReporter';
@@ -21,6 +22,7 @@ export interface SheetPresentation {
 export interface Services {
   ads: Ads;
   assets: Assets;
+  billing: Billing;
   camera: Camera;
   coachApi: CoachApi;
   crashReporter: CrashReporter;

@@ -5,7 +5,7 @@ import { map } from 'rxjs';
 import { observeImportedLists, type ImportedList } from '../database/importedLists';
 import { BUNDLED_DICTIONARIES, type Dictionary } from '../services/dictionaries';
 import { useServices } from './services';
-import { useSettings } from './settings';
+import { useSettings, useUpdateSettings } from './settings';
 import { useObservable } from './useObservable';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -42,6 +42,18 @@ export function useDictionary(id?: string): Dictionary {
     dictionaries.find((dictionary) => dictionary.id === activeId) ??
     dictionaries[0]
   );
+}
+
+/** Returns a function that makes a dictionary the active one, unless it was deleted. */
+export function useActivateDictionary(): (id: string) => Promise<void> {
+  const dictionaries = useDictionaries();
+  const updateSettings = useUpdateSettings();
+
+  return async (dictionaryId) => {
+    if (dictionaries.some(({ id }) => id === dictionaryId)) {
+      await updateSettings({ dictionaryId });
+    }
+  };
 }
 
 /** Returns the rule set chosen in Settings, with the tiles of `language`. */

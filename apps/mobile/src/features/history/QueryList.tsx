@@ -12,8 +12,7 @@ import {
 import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Dictionary } from '../../services/dictionaries';
-import { useDictionaries, useDictionary } from '../../state/dictionaries';
-import { useUpdateSettings } from '../../state/settings';
+import { useActivateDictionary, useDictionaries, useDictionary } from '../../state/dictionaries';
 import { describeFilter } from '../../widgets/filters/describeFilter';
 import { SavedItemList, type ItemLabel, type ItemStore } from './SavedItemList';
 
@@ -29,7 +28,7 @@ export function QueryList(): ReactNode {
   const navigation = useAppNavigation();
   const dictionaries = useDictionaries();
   const activeDictionary = useDictionary();
-  const updateSettings = useUpdateSettings();
+  const activateDictionary = useActivateDictionary();
 
   function getDictionary({ dictionaryId }: Query): Dictionary {
     return dictionaries.find(({ id }) => id === dictionaryId) ?? activeDictionary;
@@ -55,7 +54,7 @@ export function QueryList(): ReactNode {
   }
 
   async function restoreQuery(query: Query): Promise<void> {
-    await updateSettings({ dictionaryId: getDictionary(query).id });
+    await activateDictionary(query.dictionaryId);
     navigation.navigate(query.tool, { text: query.text, options: query.options });
   }
 

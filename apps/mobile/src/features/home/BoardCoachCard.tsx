@@ -9,6 +9,7 @@ import { Column, Row } from '../../ui/layout/Stack';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme/createStyles';
 import { RADII, SPACING } from '../../ui/theme/tokens';
+import { CreditsBadge } from '../../widgets/CreditsBadge';
 import { ToolCard } from './ToolCard';
 
 export function BoardCoachCard(): ReactNode {
@@ -24,6 +25,7 @@ export function BoardCoachCard(): ReactNode {
       <Column fills>
         <Row gap="xs" justify="space-between" wraps>
           <Text variant="heading">{t('tools.boardCoach.name')}</Text>
+          <CreditsBadge />
         </Row>
         <Text variant="caption" color="textMuted">
           {t('tools.boardCoach.tagline')}

@@ -10,7 +10,9 @@ import { ScrollArea } from '../../ui/layout/ScrollArea';
 import { Column, Row } from '../../ui/layout/Stack';
 import { Text } from '../../ui/Text';
 import { DictionaryChip } from '../../widgets/DictionaryChip';
+import { AdFooter } from './AdFooter';
 import { BoardCoachCard } from './BoardCoachCard';
+import { ContinueCard } from './ContinueCard';
 import { LexiconPreloader } from './LexiconPreloader';
 import { ToolGrid } from './ToolGrid';
 import { useHasBeenIdle } from './useHasBeenIdle';
@@ -47,9 +49,11 @@ export function HomeScreen({ navigation }: ScreenProps<'home'>): ReactNode {
           <WordFinderCard />
         </Column>
         <BoardCoachCard />
+        <ContinueCard />
         <ToolGrid />
       </ScrollArea>
       {hasBeenIdle && <LexiconPreloader />}
+      {hasBeenIdle && <AdFooter />}
     </Screen>
   );
 }

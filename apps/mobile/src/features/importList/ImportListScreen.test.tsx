@@ -69,7 +69,9 @@ test('refuses an oversized file before reading it', async () => {
 
 test('leaves no file if the database write fails', async () => {
   const { services, storedFiles } = await chooseFile('zo');
-  jest.spyOn(services.database, 'batch').mockRejectedValue(new Error('database or disk is full'));
+  jest
+    .spyOn(services.database.adapter, 'batch')
+    .mockRejectedValue(new Error('database or disk is full'));
 
   await pressControl('Import list');
   await screen.findByText(/Couldn’t read the file or save the list/);

@@ -7,8 +7,8 @@ import { v4 as createUuid } from 'uuid';
 import { saveImportedList, type ImportedList } from '../../database/importedLists';
 import { getDefaultDictionary, getLexiconPath } from '../../services/dictionaries';
 import { runInSteps } from '../../services/runInSteps';
-import type { Services } from '../../services/services';
 import type { PickedDocument } from '../../services/storage';
+import { writeFileWithRow } from '../../services/writeFileWithRow';
 import { getLexiconQuery } from '../../state/lexicon';
 import { useServices } from '../../state/services';
 
@@ -33,22 +33,6 @@ interface ListImport {
   startImport(request: ImportRequest): void;
   /** Also clears `failure`. */
   cancelImport(): void;
-}
-
-/** Stores the file and its row, or neither. */
-async function storeList(
-  { database, files }: Services,
-  list: ImportedList,
-  lexiconFile: string,
-): Promise<void> {
-  const path = getLexiconPath(list.id);
-  await files.writeBase64(path, btoa(lexiconFile));
-  try {
-    await saveImportedList(database, list);
-  } catch (error) {
-    await files.deleteFile(path);
-    throw error;
-  }
 }
 
 export function isFileTooLarge({ byteCount }: PickedDocument): boolean {
@@ -83,7 +67,9 @@ export function useListImport(): ListImport {
       wordCount,
       createdAt: Date.now(),
     };
-    await storeList(services, list, file);
+    await writeFileWithRow(services.files, getLexiconPath(list.id), btoa(file), () =>
+      saveImportedList(services.database, list),
+    );
     return { list, skippedLineCount };
   }
 

@@ -1,25 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeCoachApi } from '../../../test/coachApi.fake';
+import { createFailingRequest, PARSE_RESPONSE } from '../../../test/coachApi.fake';
 import { enterText, pressControl, renderScreen } from '../../../test/renderScreen';
 import { expectListedWords } from '../../../test/results';
-import { ApiError } from '../../services/apiClient';
 
 const INPUT_LABEL = 'Describe the words you need';
-const RESPONSE = {
-  filters: [
-    { type: 'endsWith', alternatives: ['ING'] },
-    { type: 'contains', letters: 'K' },
-  ],
-  unrecognizedWords: [],
-};
 
-async function submitRequest({ parseRequest = async () => RESPONSE, isOnline = true } = {}) {
+async function submitRequest({ parseRequest = async () => PARSE_RESPONSE, isOnline = true } = {}) {
   const services = await renderScreen('ask', {
     words: ['JOKING', 'JOKED', 'SING'],
     isSubscriber: true,
     isOnline,
-    services: { coachApi: createFakeCoachApi({ parseRequest }) },
+    coachApi: { parseRequest },
   });
   await enterText(INPUT_LABEL, 'ending in ing with a k');
   await pressControl('Search');
@@ -40,7 +32,9 @@ test('lists the words that match the parsed filters', async () => {
 });
 
 test('limits the words to a parsed rack', async () => {
-  await submitRequest({ parseRequest: async () => ({ ...RESPONSE, filters: [], rack: 'SIG#' }) });
+  await submitRequest({
+    parseRequest: async () => ({ ...PARSE_RESPONSE, filters: [], rack: 'SIG#' }),
+  });
 
   await expectListedWords(['SING']);
 });
@@ -86,7 +80,7 @@ test('sends a paused request when the connection returns', async () => {
 
 test('names the words that were not understood', async () => {
   await submitRequest({
-    parseRequest: async () => ({ ...RESPONSE, unrecognizedWords: ['funny'] }),
+    parseRequest: async () => ({ ...PARSE_RESPONSE, unrecognizedWords: ['funny'] }),
   });
 
   expect(await screen.findByText(/We didn’t understand “funny”/)).toBeOnTheScreen();
@@ -98,7 +92,7 @@ test.each([
   ['rate_limited', 'Busy, try again'],
   ['network', 'Couldn’t read your request'],
 ])('explains the failure %s', async (code, expectedTitle) => {
-  await submitRequest({ parseRequest: () => Promise.reject(new ApiError('/parse', code)) });
+  await submitRequest({ parseRequest: createFailingRequest(code) });
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });

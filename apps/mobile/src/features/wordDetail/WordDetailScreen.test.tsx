@@ -54,7 +54,7 @@ test('removes a favorite on a second tap', async () => {
 
 test('tells the player when a favorite cannot be saved', async () => {
   const { database } = await renderDetail('CAT');
-  jest.spyOn(database, 'batch').mockRejectedValue(new Error('database or disk is full'));
+  jest.spyOn(database.adapter, 'batch').mockRejectedValue(new Error('database or disk is full'));
 
   await pressControl('Add to favorites');
 

@@ -14,6 +14,9 @@ interface ChipProps {
   label: string;
   accessibilityLabel?: string;
   isTonal?: boolean;
+  /** Omits the side padding, for a chip that a grid stretches. */
+  isDense?: boolean;
+  isDisabled?: boolean;
   /** Makes the chip a checkbox, which is tonal while checked. */
   isChecked?: boolean;
   icon?: LucideIcon;
@@ -31,6 +34,8 @@ export function Chip({
   accessibilityLabel,
   isChecked,
   isTonal = isChecked,
+  isDense = false,
+  isDisabled = false,
   icon,
   trailingIcon,
   onPress,
@@ -47,8 +52,9 @@ export function Chip({
         role={isChecked === undefined ? 'button' : 'checkbox'}
         aria-checked={isChecked}
         aria-label={accessibilityLabel}
+        disabled={isDisabled}
         onPress={() => onPress()}
-        style={[styles.target, onRemove && styles.removableTarget]}
+        style={[styles.target, isDense && styles.denseTarget, onRemove && styles.removableTarget]}
       >
         {icon && <Icon icon={icon} color={color} size={ICON_SIZE} />}
         <Text variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -96,5 +102,6 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
   },
+  denseTarget: { paddingHorizontal: 0 },
   removableTarget: { paddingRight: 0, marginRight: -SPACING.sm },
 }));

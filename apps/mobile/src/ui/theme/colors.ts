@@ -5,6 +5,7 @@ const SHARED_COLORS = {
   accent: '#F4B93A',
   onAccent: '#33250B',
   tile: '#FBE8BC',
+  boardTile: '#FBDFA2',
   tileEdge: '#E0BF7C',
   onTile: '#33250B',
   clueGreen: '#2E7D4F',

@@ -44,7 +44,7 @@ export const EXAMPLE_INPUTS: Record<ExampleTool, Record<LanguageCode, string[]>>
     nl: ['STOEL', 'KRANT'],
     no: ['STEIN', 'TALER'],
     sv: ['STENAR', 'SKOLA'],
-    da: ['SKOLE', 'TALER'],
+    da: ['STORE', 'TALER'],
   },
   scramble: {
     en: ['NEDRAG', 'ZULPEZ'],

@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTestCamera } from '../../../test/camera.fake';
+import { createFailingRequest } from '../../../test/coachApi.fake';
+import { enterText, pressControl, renderScreen, restartApp } from '../../../test/renderScreen';
+import { createMemoryFileStore } from '../../../test/storage.fake';
+
+const READ_BOARD_LABEL = 'Board: CAT, H8 across';
+
+async function takePhoto() {
+  await screen.findByText('Fit all four corners in the frame');
+  await pressControl('Take photo');
+}
+
+test('goes from a photo to the best plays', async () => {
+  await renderScreen('boardCoach', {
+    words: ['CAT', 'CATS'],
+    services: { camera: createTestCamera('undetermined') },
+  });
+
+  await pressControl('Continue');
+  await takePhoto();
+  await enterText('Your rack', 'S');
+  await pressControl('Find best plays');
+
+  expect(await screen.findByLabelText(/^CATS, 6 points/)).toBeOnTheScreen();
+});
+
+test('offers the photo library when the camera is denied', async () => {
+  await renderScreen('boardCoach', { services: { camera: createTestCamera('denied') } });
+
+  await pressControl('Choose a photo');
+
+  expect(await screen.findByLabelText(READ_BOARD_LABEL)).toBeOnTheScreen();
+});
+
+test('opens the Paywall instead of taking a photo without a credit', async () => {
+  const storedFiles = new Map();
+  await renderScreen('boardCoach', {
+    balance: { freeScanAvailable: false },
+    services: { files: createMemoryFileStore(storedFiles) },
+  });
+
+  await takePhoto();
+
+  expect(await screen.findByText('Unlimited board scans')).toBeOnTheScreen();
+  expect(storedFiles.size).toBe(0);
+});
+
+test('stops the camera while another screen covers it', async () => {
+  const camera = createTestCamera();
+  await renderScreen('boardCoach', { balance: { freeScanAvailable: false }, services: { camera } });
+
+  await takePhoto();
+
+  expect(camera.state.isActive).toBe(false);
+});
+
+test('reports a photo that does not fit on the disk', async () => {
+  await renderScreen('boardCoach', {
+    services: { files: { writeBase64: () => Promise.reject(new Error('ENOSPC')) } },
+  });
+
+  await takePhoto();
+
+  expect(await screen.findByText(/Couldn’t get that photo/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['too_blurred', 'That photo is too blurry'],
+  ['rate_limited', 'Busy, try again'],
+])('explains the scan failure %s', async (code, expectedTitle) => {
+  await renderScreen('boardCoach', { coachApi: { scanBoard: createFailingRequest(code) } });
+
+  await takePhoto();
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('offers a photo that was saved offline on Home', async () => {
+  const services = await renderScreen('boardCoach', { isOnline: false });
+  await takePhoto();
+  await screen.findByText('Needs connection — your photo is saved');
+
+  await restartApp(services, 'home');
+  await services.device.setOnline(true);
+  await pressControl(/Photo not read yet/);
+
+  expect(await screen.findByLabelText(READ_BOARD_LABEL)).toBeOnTheScreen();
+});
+
+test.each([
+  ['QU#TE', 'QU#TE'],
+  ['ABCDEFGH', ''],
+])('prefills the Word Finder rack %s as "%s"', async (finderRack, expectedRack) => {
+  const services = await renderScreen('wordFinder');
+  await enterText('Your rack', finderRack);
+
+  await restartApp(services, 'boardCoach');
+  await pressControl('Type it in');
+
+  expect(await screen.findByLabelText('Your rack')).toHaveDisplayValue(expectedRack);
+});

@@ -1,1 +1,0 @@
-export const store = { paywall: { title: 'Ultra' }, privacy: { title: 'Privacy' } };
