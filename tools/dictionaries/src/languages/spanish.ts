@@ -7,7 +7,7 @@ const ENCLITIC_FLAG = /[^A-Za-z]/;
 const REFLEXIVE_SUFFIX = /ndose$/;
 
 const INFINITIVE_OR_GERUND_WITH_PRONOUNS = /^(.*?(?:[aei]r|ndo))(?:me|te|se|nos|os|l[aeo]s?){1,2}$/;
-const IMPERATIVE_WITH_PRONOUNS = /[áéíóú].*(?:me|(?<!men|is)te|se|nos|l[aeo]s?)$/;
+const IMPERATIVE_WITH_PRONOUNS = /[áéíóú].*(?:me|(?<!men|[ií]s)te|se|nos|l[aeo]s?)$/;
 const ACUTE_ACCENT = /\u0301/g;
 const LETTER_WITHOUT_TILE = /[kw]/;
 

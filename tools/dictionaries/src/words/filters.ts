@@ -14,7 +14,7 @@ const VOWEL = /[AEIOUYÄÖÜÆØÅ]/;
 const ROMAN_NUMERAL = /^(?!LIV$)(XL|L?X{0,3})(IX|IV|V?I{0,3})$/;
 
 /** Returns a pattern that matches the folded words that a list in `language` can hold. */
-export function createWordPattern(language: LanguageCode): RegExp {
+function createWordPattern(language: LanguageCode): RegExp {
   const alphabet = LANGUAGES[language].letters.join('');
   return new RegExp(`^[${alphabet}]{${MIN_WORD_LENGTH},${MAX_WORD_LENGTH}}$`);
 }
