@@ -1,6 +1,6 @@
 import type { Terminal } from '../lattice/reading';
 import { addMatch, type Match } from './match';
-import { createRule, getTerminalRule, matchRule, type Rule } from './rule';
+import { createRule, getTerminalRule, type Rule } from './rule';
 import { createSequenceRule, type Step } from './sequenceRule';
 
 type Operand = Terminal | Rule<unknown>;
@@ -55,7 +55,7 @@ export function oneOf<Operands extends Operand[]>(
     (chart, start) => {
       const matches: Match<ValueOf<Operands[number]>>[] = [];
       for (const rule of rules) {
-        for (const match of matchRule(rule, chart, start)) {
+        for (const match of chart.matchRule(rule, start)) {
           addMatch(matches, match);
         }
       }
@@ -83,7 +83,7 @@ export function map<Source extends Operand, Value>(
   const rule = toRule(operand);
   return createRule(rule.firstTerminals, (chart, start) => {
     const matches: Match<Value>[] = [];
-    for (const { end, cost, value } of matchRule(rule, chart, start)) {
+    for (const { end, cost, value } of chart.matchRule(rule, start)) {
       const convertedValue = convertValue(value);
       if (convertedValue !== null) {
         matches.push({ end, cost, value: convertedValue });
@@ -101,7 +101,7 @@ export function penalize<Source extends Operand>(
   const rule = toRule(operand);
   return createRule(rule.firstTerminals, (chart, start) => {
     const matches: Match<ValueOf<Source>>[] = [];
-    for (const { end, cost, value } of matchRule(rule, chart, start)) {
+    for (const { end, cost, value } of chart.matchRule(rule, start)) {
       const extraCost = typeof penalty === 'number' ? penalty : penalty(value);
       matches.push({ end, cost: cost + extraCost, value });
     }
@@ -114,9 +114,9 @@ export function repeat<Source extends Operand>(operand: Source): Rule<ValueOf<So
   const rule = toRule(operand);
   const repetition: Rule<ValueOf<Source>[]> = createRule(rule.firstTerminals, (chart, start) => {
     const matches: Match<ValueOf<Source>[]>[] = [];
-    for (const head of matchRule(rule, chart, start)) {
+    for (const head of chart.matchRule(rule, start)) {
       addMatch(matches, { end: head.end, cost: head.cost, value: [head.value] });
-      for (const { end, cost, value } of matchRule(repetition, chart, head.end)) {
+      for (const { end, cost, value } of chart.matchRule(repetition, head.end)) {
         addMatch(matches, { end, cost: head.cost + cost, value: [head.value, ...value] });
       }
     }

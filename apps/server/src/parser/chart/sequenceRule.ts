@@ -1,5 +1,5 @@
 import { addMatch, type Match } from './match';
-import { createRule, matchRule, NO_MATCHES, type Chart, type Rule } from './rule';
+import { createRule, type Chart, type Rule } from './rule';
 
 export interface Step {
   /** The name under which the step's value is captured. */
@@ -25,7 +25,7 @@ function addCapture(prefix: Prefix, { name }: Step, value: unknown): Capture | n
 function extendPrefixes(prefixes: Prefix[], step: Step, chart: Chart): Prefix[] {
   const extended: Prefix[] = [];
   for (const prefix of prefixes) {
-    for (const { end, cost, value } of matchRule(step.rule, chart, prefix.end)) {
+    for (const { end, cost, value } of chart.matchRule(step.rule, prefix.end)) {
       addMatch(extended, { end, cost: prefix.cost + cost, value: addCapture(prefix, step, value) });
     }
     if (step.isOptional) {
@@ -51,8 +51,8 @@ export function createSequenceRule(steps: Step[]): Rule<Record<string, unknown>>
   return createRule(
     firstSteps.flatMap(({ rule }) => rule.firstTerminals),
     (chart, start) => {
-      if (requiredSteps.some(({ rule }) => chart.lastStarts[rule.id] < start)) {
-        return NO_MATCHES;
+      if (requiredSteps.some(({ rule }) => !chart.canMatchLater(rule, start))) {
+        return [];
       }
       let prefixes: Prefix[] = [{ end: start, cost: 0, value: null }];
       for (let index = 0; index < steps.length && prefixes.length > 0; index += 1) {

@@ -1,6 +1,7 @@
 import { oneOf, optional, penalize, sequence } from '../chart/combinators';
 import type { Match } from '../chart/match';
-import { createChart, isOverStepLimit, matchRule, type Chart } from '../chart/rule';
+import { MemoizedChart } from '../chart/memoizedChart';
+import type { Chart } from '../chart/rule';
 import type { Constraint } from '../constraint';
 import { COSTS } from '../costs';
 import { getFillerCost, type Lattice } from '../lattice/lattice';
@@ -66,10 +67,10 @@ function listMatches(
 ): Match<Segment['constraints']>[] {
   const isKnownWord = lattice[start].some(({ end, cost }) => end > start && cost === 0);
   const unsupportedMatches = hasReading(lattice[start], ['unsupported'])
-    ? matchRule(unsupportedClause, chart, start)
+    ? chart.matchRule(unsupportedClause, start)
     : [];
   return [
-    ...matchRule(clause, chart, start),
+    ...chart.matchRule(clause, start),
     ...lattice[start].flatMap((reading) => {
       const cost = getSeparatorCost(lattice, start, reading);
       return cost === null ? [] : [{ end: reading.end, cost, value: [] }];
@@ -92,7 +93,7 @@ function listMatches(
  * with beam pruning. Returns `null` for a text too ambiguous to parse within the step limit.
  */
 export function findSegments(lattice: Lattice): Segment[] | null {
-  const chart = createChart(lattice);
+  const chart = new MemoizedChart(lattice);
   // By end index: the lowest cost of the tokens before it, and the last segment of that parse.
   const costs = [0, ...lattice.map(() => Infinity)];
   const lastSegments: Segment[] = [];
@@ -107,7 +108,7 @@ export function findSegments(lattice: Lattice): Segment[] | null {
         lastSegments[end] = { start, end, constraints: value };
       }
     }
-    if (isOverStepLimit(chart)) {
+    if (chart.isOverStepLimit()) {
       return null;
     }
   }

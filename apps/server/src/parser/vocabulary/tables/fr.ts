@@ -11,7 +11,7 @@ export const FRENCH: VocabularyTable = {
       du coup, aussi, également, à la fois, soit, autre(|s), quelques, possible(|s), valide(|s),
       valable(|s), français, pour, au total, en tout, apparaît, aujourd'hui, du jour, indice,
       meilleur(|s), exemples, dictionnaire, déjà, sutom, motus, leur(|s), son, sa, ses, lequel,
-      lesquels, cite(|z), génère, souhaite, connais, encore, genre, quoi`,
+      lesquels, cite(|z), génère, souhaite, connais, encore, genre, quoi, merci beaucoup`,
     question: "quel(|s|le|les), quoi, combien, que (puis|peut|faire), qu'est ce",
     article: "le, la, les, l', un, une, des",
     pronoun: 'elle(|s), lui, ça',

@@ -10,7 +10,7 @@ export const PORTUGUESE: VocabularyTable = {
       est(a|e|as|es), ess(a|as), seguintes, algum(|a|as), qualquer, também, ambas, ao mesmo tempo,
       outra(|s), possíve(l|is), válida(|s), portugu(ês|esa|esas), para, pra, no total, aparec(e|em),
       apareça, hoje, já, dica, melhor(|es), exemplos, su(a|as), seu(|s), sug(ira|ere), gere, cite,
-      manda, passa, conhece, ainda, agora, assim, ajudar, indi(ca|que)`,
+      manda, passa, conhece, ainda, agora, assim, ajudar, indi(ca|que), muito obrigad(o|a)`,
     question: 'qual, quais, quantas, o que, que palavra(|s)',
     article: 'o, a, os, as, um, uma, umas',
     pronoun: 'ela(|s), ele',
