@@ -17,7 +17,7 @@ test('encodes the reference feedback of each candidate', () => {
         ),
       );
 
-      expect(createUniformTable(words).getCodes(guess)).toEqual(expectedCodes);
+      expect(createUniformTable(words).getCodes(guess)).toEqual(Uint8Array.from(expectedCodes));
     }),
   );
 });

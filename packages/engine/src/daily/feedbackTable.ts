@@ -10,7 +10,7 @@ import { sumWeights, type WeightedWord } from './prior';
 /** The feedback of any guess against a fixed list of candidates. */
 export interface FeedbackTable {
   /** Returns the feedback code of `guess` for each candidate. */
-  getCodes(guess: string): number[];
+  getCodes(guess: string): Uint8Array;
   /** Returns the entropy of the feedback in bits, overestimated by treating letters as independent. */
   estimateEntropy(guess: string): number;
 }
@@ -74,9 +74,9 @@ export function createFeedbackTable(candidates: readonly WeightedWord[]): Feedba
         guess,
         (_, index) => getColumn(guess, index).codes,
       );
-      const codes = first.slice();
-      for (let index = 0; index < codes.length; index++) {
-        codes[index] += second[index] + third[index] + fourth[index] + fifth[index];
+      const codes = new Uint8Array(candidates.length);
+      for (let index = 0; index < first.length; index++) {
+        codes[index] = first[index] + second[index] + third[index] + fourth[index] + fifth[index];
       }
       return codes;
     },

@@ -16,7 +16,7 @@ interface SimulatorInput {
   /** By candidate, in descending order. */
   probabilities: readonly number[];
   /** Feedback codes by guess, then by candidate. */
-  codesByGuess: readonly (readonly number[])[];
+  codesByGuess: readonly Uint8Array[];
   isHardMode: boolean;
 }
 
@@ -46,7 +46,7 @@ function estimateRankCost(rank: number, rowIndex: number): number {
 }
 
 /** Splits `group` by feedback, without the candidate that the guess solves. */
-function splitGroup(group: readonly number[], codes: readonly number[]): number[][] {
+function splitGroup(group: readonly number[], codes: Uint8Array): number[][] {
   const groupsByCode = new Map<number, number[]>();
   group.forEach((candidate) => {
     const subgroup = groupsByCode.get(codes[candidate]) ?? [];
@@ -90,13 +90,15 @@ export function createSimulator({
     return cost;
   }
 
+  /** Stops at the first guess whose cost is `lowerBound`. */
   function findCheapestGuess(
     guesses: readonly number[],
     group: readonly number[],
     rowIndex: number,
+    lowerBound: number,
   ): { guess: number; cost: number } {
     let cheapest = { guess: guesses[0], cost: Infinity };
-    for (let index = 0; index < guesses.length; index++) {
+    for (let index = 0; index < guesses.length && cheapest.cost > lowerBound; index++) {
       const cost = estimateCost(guesses[index], group, rowIndex);
       if (cost < cheapest.cost) {
         cheapest = { guess: guesses[index], cost };
@@ -107,10 +109,13 @@ export function createSimulator({
 
   function simulateGroupCost(group: readonly number[], rowIndex: number): number {
     const probability = group.reduce((sum, candidate) => sum + probabilities[candidate], 0);
-    const member = findCheapestGuess(group, group, rowIndex);
+    const member = findCheapestGuess(group, group, rowIndex, 0);
     // A guess from outside the group always needs another row, and hard mode seldom allows one.
-    const isMemberBest = isHardMode || member.cost <= probability * getRowCost(rowIndex + 1);
-    const { guess } = isMemberBest ? member : findCheapestGuess(allGuesses, group, rowIndex);
+    const minProbeCost = probability * getRowCost(rowIndex + 1);
+    const isMemberBest = isHardMode || member.cost <= minProbeCost;
+    const { guess } = isMemberBest
+      ? member
+      : findCheapestGuess(allGuesses, group, rowIndex, minProbeCost);
     return probability * getRowCost(rowIndex) + simulateCost(guess, group, rowIndex);
   }
 

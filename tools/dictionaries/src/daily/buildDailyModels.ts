@@ -23,16 +23,22 @@ const TIER_PRIOR: AnswerPrior = {
   overrides: [],
 };
 
-const OPENING_LIMITS: SearchLimits = { sampleSize: 3000, probeCount: 100, resultCount: 20 };
+const ENGLISH_LIMITS: SearchLimits = { sampleSize: 3000, probeCount: 100, resultCount: 16 };
+/** The search is quadratic in `sampleSize`, and `TIER_PRIOR` is too coarse to gain from a larger one. */
+const DEFAULT_LIMITS: SearchLimits = { sampleSize: 800, probeCount: 200, resultCount: 16 };
 /** More than the app shows, because a smaller list may lack some. */
 const OPENING_COUNT = 12;
 /** A word of lower weight is seldom an answer, and a puzzle may not accept it as a guess. */
 const MIN_COMMON_WEIGHT = 0.4;
 
-function findOpenings(words: readonly WeightedWord[], isHardMode: boolean): RatedGuess[] {
+function findOpenings(
+  words: readonly WeightedWord[],
+  limits: SearchLimits,
+  isHardMode: boolean,
+): RatedGuess[] {
   const commonWords = words.filter(({ weight }) => weight >= MIN_COMMON_WEIGHT);
   const search = { candidates: commonWords, allowedGuesses: commonWords, rowIndex: 0, isHardMode };
-  return runSteps(searchGuesses(search, OPENING_LIMITS))
+  return runSteps(searchGuesses(search, limits))
     .slice(0, OPENING_COUNT)
     .map(({ word, cost }) => ({ word, cost: Number(cost.toFixed(3)) }));
 }
@@ -42,10 +48,11 @@ function createModel(language: LanguageCode, debianDirectory: string): DailyMode
   const lexicon = readCompiledList(id);
   const prior = language === 'en' ? createEnglishPrior(lexicon, debianDirectory) : TIER_PRIOR;
   const words = weighWords(lexicon, prior).filter(({ isOffensive }) => !isOffensive);
+  const limits = language === 'en' ? ENGLISH_LIMITS : DEFAULT_LIMITS;
   return {
     prior,
-    openings: findOpenings(words, false),
-    hardModeOpenings: findOpenings(words, true),
+    openings: findOpenings(words, limits, false),
+    hardModeOpenings: findOpenings(words, limits, true),
   };
 }
 
