@@ -4,7 +4,7 @@ import { encodeEdge, encodeHeader, encodeNode, type FileHeader } from './fileFor
 import type { Lexicon } from './lexicon';
 import { loadLexicon } from './loadLexicon';
 import { createNodeTable, type NodeTable } from './nodeTable';
-import { addPaths, encodeTiles } from './paths';
+import { addPaths, encodeLetters, encodeSymbol } from './paths';
 import {
   forEachIndex,
   joinStrings,
@@ -60,7 +60,6 @@ export function* buildLexiconFileInSteps(
 }
 
 function* encodeInputs(inputs: readonly LexiconInput[], language: LanguageCode): Steps<string[]> {
-  const symbols = getSymbols(language);
   const paths: string[] = [];
   yield* forEachIndex(inputs.length, (index) => {
     const input = inputs[index];
@@ -72,7 +71,7 @@ function* encodeInputs(inputs: readonly LexiconInput[], language: LanguageCode):
       );
     }
     const wordCode = encodeWordInfo({ tier, isOffensive });
-    paths.push(encodeTiles(word, symbols) + String.fromCharCode(wordCode));
+    paths.push(encodeLetters(word, language) + String.fromCharCode(wordCode));
   });
   return paths;
 }
@@ -92,8 +91,8 @@ function* addTileGraphs(
 function* joinDigraphs(letterPaths: readonly string[], language: LanguageCode): Steps<string[]> {
   const symbols = getSymbols(language);
   const replacements = LANGUAGES[language].digraphs.map((digraph) => ({
-    letters: encodeTiles(digraph, symbols),
-    tile: encodeTiles([digraph], symbols),
+    letters: encodeLetters(digraph, language),
+    tile: encodeSymbol(symbols.indexOf(digraph)),
   }));
   const tilePaths: string[] = [];
   yield* forEachIndex(letterPaths.length, (index) => {

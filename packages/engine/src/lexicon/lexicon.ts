@@ -1,6 +1,6 @@
 import type { LanguageCode } from '../rules/languages';
 import type { Tile } from '../rules/tiles';
-import { SYMBOL_BIT_COUNT, SYMBOL_MASK } from './symbols';
+import { findLetterSymbol, SYMBOL_BIT_COUNT, SYMBOL_MASK } from './symbols';
 import { decodeWordInfo, type LexiconEntry, type WordInfo } from './wordInfo';
 
 export const NO_NODE = -1;
@@ -55,7 +55,7 @@ export function findChild({ firstEdges, edges }: Lexicon, node: number, symbol: 
 export function lookupWord(lexicon: Lexicon, word: string): WordInfo | null {
   let node = lexicon.letterRoot;
   for (let index = 0; index < word.length; index++) {
-    node = findChild(lexicon, node, lexicon.symbols.indexOf(word[index]));
+    node = findChild(lexicon, node, findLetterSymbol(word[index], lexicon.language));
     if (node === NO_NODE) {
       return null;
     }

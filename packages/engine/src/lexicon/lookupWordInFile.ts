@@ -1,15 +1,14 @@
 import { readEdge, readHeader, readNode, type FileHeader } from './fileFormat';
 import { NO_NODE } from './lexicon';
-import { getSymbols, SYMBOL_BIT_COUNT, SYMBOL_MASK } from './symbols';
+import { findLetterSymbol, SYMBOL_BIT_COUNT, SYMBOL_MASK } from './symbols';
 import { decodeWordInfo, type WordInfo } from './wordInfo';
 
 /** Looks up the folded `word` in the binary string `file`, reading only the nodes on its path. */
 export function lookupWordInFile(file: string, word: string): WordInfo | null {
   const header = readHeader(file);
-  const symbols = getSymbols(header.language);
   let node = header.letterRoot;
   for (const letter of word) {
-    node = findChildInFile(file, header, node, symbols.indexOf(letter));
+    node = findChildInFile(file, header, node, findLetterSymbol(letter, header.language));
     if (node === NO_NODE) {
       return null;
     }

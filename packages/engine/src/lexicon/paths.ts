@@ -2,10 +2,11 @@
  * A path is a word as a sortable string: one character per symbol, then one for the word code.
  * Word codes are below `SYMBOL_CHAR_OFFSET`, so a word sorts before its extensions.
  */
-import { MAX_WORD_LENGTH, type Tile } from '../rules/tiles';
+import type { LanguageCode } from '../rules/languages';
+import { MAX_WORD_LENGTH } from '../rules/tiles';
 import { internNode, type NodeTable } from './nodeTable';
 import { forEachIndex, type Steps } from './steps';
-import { SYMBOL_BIT_COUNT } from './symbols';
+import { findLetterSymbol, NO_SYMBOL, SYMBOL_BIT_COUNT } from './symbols';
 import { NO_WORD, OFFENSIVE_FLAG } from './wordInfo';
 
 const SYMBOL_CHAR_OFFSET = 64;
@@ -15,15 +16,19 @@ export interface Graph {
   wordCount: number;
 }
 
-/** Returns the path characters of `tiles`. Throws if a tile is not in `symbols`. */
-export function encodeTiles(tiles: ArrayLike<Tile>, symbols: readonly Tile[]): string {
+export function encodeSymbol(symbol: number): string {
+  return String.fromCharCode(SYMBOL_CHAR_OFFSET + symbol);
+}
+
+/** Throws `RangeError` if `letters` has a character outside the alphabet of `language`. */
+export function encodeLetters(letters: string, language: LanguageCode): string {
   let path = '';
-  for (let index = 0; index < tiles.length; index++) {
-    const symbol = symbols.indexOf(tiles[index]);
-    if (symbol === -1) {
-      throw new RangeError(`Invalid letter "${tiles[index]}": expected one of ${symbols.join()}.`);
+  for (let index = 0; index < letters.length; index++) {
+    const symbol = findLetterSymbol(letters[index], language);
+    if (symbol === NO_SYMBOL) {
+      throw new RangeError(`Invalid letter "${letters[index]}" for language "${language}".`);
     }
-    path += String.fromCharCode(SYMBOL_CHAR_OFFSET + symbol);
+    path += encodeSymbol(symbol);
   }
   return path;
 }

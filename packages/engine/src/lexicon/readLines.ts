@@ -5,7 +5,7 @@ import { WordListError } from './wordListError';
 export const MAX_LINE_LENGTH = 10_000;
 
 const CHUNK_SIZE = 8192;
-const LINE_BREAK = /\r\n|[\n\r\u0085\u2028\u2029]/;
+const CARRIAGE_RETURNS = /\r\n?/g;
 /** The rest of a UTF-8 sequence or of a CRLF pair. */
 const CONTINUATION_BYTES = /^[\x80-\xbf]{0,3}\r?\n?/;
 
@@ -16,7 +16,8 @@ export function* readLines(file: string, visitLine: (line: string) => void): Ste
   while (start < file.length) {
     yield start / file.length;
     const end = findChunkEnd(file, start + CHUNK_SIZE);
-    const lines = (partialLine + decodeUtf8(file.slice(start, end))).split(LINE_BREAK);
+    const text = partialLine + decodeUtf8(file.slice(start, end));
+    const lines = text.replace(CARRIAGE_RETURNS, '\n').split('\n');
     partialLine = (lines.pop() ?? '').slice(0, MAX_LINE_LENGTH + 1);
     lines.forEach((line) => visitLine(line));
     start = end;

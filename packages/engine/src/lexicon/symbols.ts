@@ -1,9 +1,17 @@
-import { LANGUAGES, type LanguageCode } from '../rules/languages';
+import { LANGUAGE_CODES, LANGUAGES, type LanguageCode } from '../rules/languages';
 import type { Tile } from '../rules/tiles';
 
 // An edge is `(childNode << SYMBOL_BIT_COUNT) | symbol`.
 export const SYMBOL_BIT_COUNT = 5;
 export const SYMBOL_MASK = (1 << SYMBOL_BIT_COUNT) - 1;
+export const NO_SYMBOL = -1;
+
+const SYMBOLS_BY_LETTER = Object.fromEntries(
+  LANGUAGE_CODES.map((language) => [
+    language,
+    new Map(LANGUAGES[language].letters.map((letter, symbol) => [letter, symbol])),
+  ]),
+);
 
 /**
  * Returns the edge labels of `language`: its letters, then its digraphs. A symbol is an index into
@@ -14,13 +22,17 @@ export function getSymbols(language: LanguageCode): Tile[] {
   return [...letters, ...digraphs];
 }
 
+/** Returns the symbol of `letter`, or `NO_SYMBOL`. */
+export function findLetterSymbol(letter: string, language: LanguageCode): number {
+  return SYMBOLS_BY_LETTER[language].get(letter) ?? NO_SYMBOL;
+}
+
 /** Returns a mask with the bit of each letter in `text`. Other characters are ignored. */
 export function getLetterMask(text: string, language: LanguageCode): number {
-  const { letters } = LANGUAGES[language];
   let mask = 0;
   for (let index = 0; index < text.length; index++) {
-    const symbol = letters.indexOf(text[index]);
-    mask |= symbol === -1 ? 0 : 1 << symbol;
+    const symbol = findLetterSymbol(text[index], language);
+    mask |= symbol === NO_SYMBOL ? 0 : 1 << symbol;
   }
   return mask;
 }

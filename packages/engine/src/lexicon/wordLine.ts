@@ -31,10 +31,10 @@ export function createWordLineParser(language: LanguageCode): WordLineParser {
     if (match === null) {
       return null;
     }
-    const [prefix, token, gap = ''] = match;
+    const token = match[1];
     const word = foldText(token, language);
-    const description = text.slice(prefix.length);
-    const separator = description === '' ? '' : normalizeGap(gap);
+    const description = text.slice(match[0].length);
+    const separator = description === '' ? '' : normalizeGap(match[2]);
     return validWord.test(word) ? { lineNumber, token, word, separator, description } : null;
   };
 }

@@ -12,7 +12,7 @@ import {
 } from './constraint';
 import { combineCriteria } from './criteria';
 import { findMatches, type SearchOptions } from './findMatches';
-import { getLengthsUpTo } from './lengthMask';
+import { getLengthsUpTo, getMaxLength } from './lengthMask';
 import { requirePattern, tokenizePattern } from './patternConstraint';
 import { getSearchIndex } from './searchIndex';
 import { createSearchResult, type SearchResult } from './wordResult';
@@ -71,7 +71,7 @@ function transcribeUmlauts(operand: Constraint): Constraint {
           : operand.derive(GERMAN_LETTERS.indexOf(baseLetter)).derive(GERMAN_LETTERS.indexOf('E')),
       );
     },
-    lengths: getLengthsUpTo(31 - Math.clz32(operand.lengths)),
+    lengths: getLengthsUpTo(getMaxLength(operand.lengths)),
     requiredLetters: operand.requiredLetters & ~TRANSCRIPTION_LETTERS_MASK,
     lastLetters: operand.lastLetters | UMLAUTS_MASK,
   });

@@ -16,3 +16,8 @@ export function getLengthMask(lengths: readonly number[]): number {
     .filter((length) => length >= 0 && length <= MAX_WORD_LENGTH)
     .reduce((mask, length) => mask | (1 << length), 0);
 }
+
+/** Returns -1 for an empty mask. */
+export function getMaxLength(lengthMask: number): number {
+  return 31 - Math.clz32(lengthMask);
+}

@@ -1,12 +1,10 @@
 import { ALL_SYMBOLS_MASK } from '../lexicon/lexicon';
-import { getLetterMask, hasOneLetter } from '../lexicon/symbols';
+import { getLetterMask, hasOneLetter, NO_SYMBOL } from '../lexicon/symbols';
 import { LANGUAGES, type LanguageCode } from '../rules/languages';
 import { MAX_WORD_LENGTH } from '../rules/tiles';
 import { ACCEPT_ALL, createConstraint, REJECT_ALL, type Constraint } from './constraint';
 import { getLengthsFrom } from './lengthMask';
 import { requirePattern } from './patternConstraint';
-
-const NO_SYMBOL = -1;
 
 /** Requires each letter of `letters` at least as often as it occurs there. */
 export function requireLetters(letters: string, language: LanguageCode): Constraint {

@@ -15,6 +15,7 @@ interface Pattern {
   slots: number[];
   /** One bit for each state that a `*` allows to repeat. */
   loopStates: number;
+  constraintsByStates: Map<number, Constraint>;
 }
 
 export function tokenizePattern(pattern: string, language: LanguageCode): PatternToken[] {
@@ -27,7 +28,12 @@ export function tokenizePattern(pattern: string, language: LanguageCode): Patter
 }
 
 export function requirePattern(tokens: readonly PatternToken[]): Constraint {
-  const pattern: Pattern = { key: `[${tokens.join()}]`, slots: [], loopStates: 0 };
+  const pattern: Pattern = {
+    key: `[${tokens.join()}]`,
+    slots: [],
+    loopStates: 0,
+    constraintsByStates: new Map(),
+  };
   for (const token of tokens) {
     if (token === '*') {
       pattern.loopStates |= 1 << pattern.slots.length;
@@ -38,7 +44,17 @@ export function requirePattern(tokens: readonly PatternToken[]): Constraint {
   if (pattern.slots.length > MAX_WORD_LENGTH || pattern.slots.includes(0)) {
     return REJECT_ALL;
   }
-  return createStateSetConstraint(pattern, 1);
+  return getStateSetConstraint(pattern, 1);
+}
+
+/** `states` has one bit for each active state. */
+function getStateSetConstraint(pattern: Pattern, states: number): Constraint {
+  let constraint = pattern.constraintsByStates.get(states);
+  if (constraint === undefined) {
+    constraint = createStateSetConstraint(pattern, states);
+    pattern.constraintsByStates.set(states, constraint);
+  }
+  return constraint;
 }
 
 function createStateSetConstraint(pattern: Pattern, states: number): Constraint {
@@ -68,7 +84,7 @@ function createStateSetConstraint(pattern: Pattern, states: number): Constraint 
     key: pattern.key + states,
     isAccepting: (states & finalState) !== 0,
     significantLetters,
-    derive: (symbol) => createStateSetConstraint(pattern, advanceStates(pattern, states, symbol)),
+    derive: (symbol) => getStateSetConstraint(pattern, advanceStates(pattern, states, symbol)),
     lengths,
     requiredLetters,
     lastLetters: loopStates & finalState ? ALL_SYMBOLS_MASK : slots[slots.length - 1],

@@ -2,6 +2,7 @@ import { ALL_SYMBOLS_MASK, WORD_END_BIT, type Lexicon } from '../lexicon/lexicon
 import { getLetterMask, SYMBOL_BIT_COUNT, SYMBOL_MASK } from '../lexicon/symbols';
 import { NO_WORD, RAREST_TIER, TIER_MASK } from '../lexicon/wordInfo';
 import { getRuleSet, type RuleSet } from '../rules/ruleSets';
+import { getMaxLength } from './lengthMask';
 
 /** What a search knows about the suffixes of each node, beyond the masks in `Lexicon`. */
 export interface SearchIndex {
@@ -18,6 +19,9 @@ export interface SearchIndex {
   maxLengths: Uint8Array;
   /** The highest `RAREST_TIER - tier` among the words through the node. */
   maxCommonness: Uint8Array;
+  /** Scratch space that searches reuse. Its length is a power of two above the node count. */
+  memoStateIds: Int32Array;
+  memoBounds: Int16Array;
 }
 
 const indexCache = new WeakMap<Lexicon, SearchIndex>();
@@ -73,10 +77,11 @@ function createSearchIndex(lexicon: Lexicon, ruleSet: RuleSet): SearchIndex {
 
     lastLetters[node] = isWord ? letters | WORD_END_BIT : letters & ALL_SYMBOLS_MASK;
     maxScores[node] = score;
-    maxLengths[node] = 31 - Math.clz32(letterLengths[node]);
+    maxLengths[node] = getMaxLength(letterLengths[node]);
     maxCommonness[node] = commonness;
   }
 
+  const memoLength = 1 << (32 - Math.clz32(nodeCount));
   return {
     ruleSetId: ruleSet.id,
     symbolValues,
@@ -86,6 +91,8 @@ function createSearchIndex(lexicon: Lexicon, ruleSet: RuleSet): SearchIndex {
     maxScores,
     maxLengths,
     maxCommonness,
+    memoStateIds: new Int32Array(memoLength),
+    memoBounds: new Int16Array(memoLength),
   };
 }
 

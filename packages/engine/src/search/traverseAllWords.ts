@@ -19,12 +19,11 @@ const STATE_SLOT_STRIDE = 40_503;
 export function traverseAllWords(traversal: Traversal): void {
   const { automaton, acceptsWord, matches } = traversal;
   const { symbols, firstEdges, edges, wordCodes } = traversal.lexicon;
-  const { symbolValues } = traversal.index;
+  const { symbolValues, memoStateIds, memoBounds } = traversal.index;
   const { symbolRanks, wordCodeRanks, maxSuffixRanks } = traversal.ranking;
   const mayMatch = createSuffixCheck(traversal);
-  const slotMask = -1 >>> Math.clz32(wordCodes.length);
-  const memoStateIds = new Int32Array(slotMask + 1);
-  const memoBounds = new Int16Array(slotMask + 1);
+  const slotMask = memoStateIds.length - 1;
+  memoStateIds.fill(0);
 
   /** Returns an upper bound on the rank of the matching suffixes of `node`, negative for none. */
   function visitNode(
