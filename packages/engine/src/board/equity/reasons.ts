@@ -1,4 +1,4 @@
-import { LANGUAGES, type LanguageCode } from '../../rules/languages';
+import { LANGUAGES } from '../../rules/languages';
 import { countBlanks } from '../../rules/rackInput';
 import type { Tile } from '../../rules/tiles';
 import { getSubsetTiles } from '../generator/rackIndex';
@@ -27,9 +27,9 @@ interface ReasonContext {
 
 const MAX_REASON_COUNT = 2;
 const MAX_NAMED_TILE_COUNT = 3;
-const MIN_GAIN_POINTS = 1;
+const MIN_GAIN_POINTS = 0.5;
 const GOOD_TILE_POINTS = 4;
-const BAD_TILE_POINTS = -4;
+const BAD_TILE_POINTS = -3;
 const WORD_PREMIUMS: readonly WordPremium[] = ['tripleWord', 'doubleWord'];
 
 function countTile(tiles: readonly Tile[], tile: Tile): number {
@@ -50,10 +50,16 @@ function getTileEquity(tile: Tile, { position, valuation }: ReasonContext): numb
     : -getCellValue(tile, position.ruleSet);
 }
 
-function isBalanced(leave: readonly Tile[], language: LanguageCode): boolean {
-  const vowelCount = leave.filter((tile) => LANGUAGES[language].vowels.includes(tile)).length;
+/** Returns whether `leave` has about as many vowels as consonants, and no bad tile. */
+function isBalanced(leave: readonly Tile[], context: ReasonContext): boolean {
+  const { vowels } = LANGUAGES[context.position.ruleSet.language];
+  const vowelCount = leave.filter((tile) => vowels.includes(tile)).length;
   const consonantCount = leave.length - vowelCount - countBlanks(leave);
-  return vowelCount > 0 && consonantCount > 0 && Math.abs(vowelCount - consonantCount) <= 1;
+  return (
+    Math.min(vowelCount, consonantCount) > 0 &&
+    Math.abs(vowelCount - consonantCount) <= 1 &&
+    leave.every((tile) => getTileEquity(tile, context) > BAD_TILE_POINTS)
+  );
 }
 
 /** Names the good tiles among `keptTiles` and the bad ones among `playedTiles`. */
@@ -97,9 +103,8 @@ function compareLeaves(play: Candidate, context: ReasonContext): EquityReason[] 
     return tileReasons;
   }
 
-  const { language } = position.ruleSet;
   const improvesBalance =
-    valuation.bagCount > 0 && isBalanced(leave, language) && !isBalanced(topLeave, language);
+    valuation.bagCount > 0 && isBalanced(leave, context) && !isBalanced(topLeave, context);
   return [{ code: improvesBalance ? 'balancedLeave' : 'betterLeave' }];
 }
 

@@ -1,7 +1,7 @@
+import { NO_SYMBOL } from '../../lexicon/symbols';
 import { BOARD_SIZE } from '../../rules/layouts';
 import { RACK_SIZE } from '../../rules/ruleSets';
 import { CENTER_SQUARE } from '../grid';
-import { NO_SYMBOL } from './dawg';
 import type { Intersection, LineSquare } from './lines';
 
 /**

@@ -1,4 +1,4 @@
-import { NO_NODE, type Lexicon } from '../../lexicon/lexicon';
+import { NO_NODE, WORD_END_BIT, type Lexicon } from '../../lexicon/lexicon';
 import { SYMBOL_BIT_COUNT, SYMBOL_MASK } from '../../lexicon/symbols';
 import type { Position } from '../position';
 import { isPlayableWord } from './dawg';
@@ -32,15 +32,18 @@ function followRun(lexicon: Lexicon, startNode: number, firstSquare: LineSquare)
 /** Returns those of `symbols` that complete a word on `gap`. The tiles before it lead to `node`. */
 function filterSymbols(symbols: number, node: number, gap: LineSquare, position: Position): number {
   const { lexicon } = position;
-  const { firstEdges, edges } = lexicon;
-  const endEdge = firstEdges[node + 1];
+  const { firstEdges, edges, childMasks } = lexicon;
+  const { next } = gap;
+  const continuationBit = next.isEmpty ? WORD_END_BIT : next.boardSymbols;
+  let untriedSymbols = symbols & childMasks[node];
   let validSymbols = 0;
 
-  for (let edgeIndex = firstEdges[node]; edgeIndex < endEdge; edgeIndex++) {
+  for (let edgeIndex = firstEdges[node]; untriedSymbols !== 0; edgeIndex++) {
     const edge = edges[edgeIndex];
-    const symbolBit = 1 << (edge & SYMBOL_MASK);
-    if (symbols & symbolBit) {
-      const endNode = followRun(lexicon, edge >> SYMBOL_BIT_COUNT, gap.next);
+    const symbolBit = untriedSymbols & (1 << (edge & SYMBOL_MASK));
+    untriedSymbols -= symbolBit;
+    if (symbolBit !== 0 && childMasks[edge >> SYMBOL_BIT_COUNT] & continuationBit) {
+      const endNode = followRun(lexicon, edge >> SYMBOL_BIT_COUNT, next);
       if (endNode !== NO_NODE && isPlayableWord(endNode, position)) {
         validSymbols |= symbolBit;
       }

@@ -1,21 +1,12 @@
-import { getSymbols } from '../../lexicon/symbols';
+import type { Lexicon } from '../../lexicon/lexicon';
+import { findLetterSymbol } from '../../lexicon/symbols';
 import { NO_WORD, OFFENSIVE_FLAG } from '../../lexicon/wordInfo';
-import { LANGUAGE_CODES, type LanguageCode } from '../../rules/languages';
 import type { Tile } from '../../rules/tiles';
 import type { Position } from '../position';
 
-export const NO_SYMBOL = -1;
-
-const SYMBOLS_BY_TILE = Object.fromEntries(
-  LANGUAGE_CODES.map((language) => [
-    language,
-    new Map(getSymbols(language).map((tile, symbol) => [tile, symbol])),
-  ]),
-);
-
-/** Returns `NO_SYMBOL` if `tile` is outside the alphabet of `language`. */
-export function findSymbol(tile: Tile, language: LanguageCode): number {
-  return SYMBOLS_BY_TILE[language].get(tile) ?? NO_SYMBOL;
+/** Returns `NO_SYMBOL` if `tile` is outside the alphabet of `lexicon`. */
+export function findSymbol(tile: Tile, { language, symbols }: Lexicon): number {
+  return tile.length === 1 ? findLetterSymbol(tile, language) : symbols.indexOf(tile);
 }
 
 /** Returns whether a word that a play may form ends at `node`. */

@@ -82,16 +82,16 @@ export function createStartVisitor(context: TraversalContext): StartVisitor {
   }
 
   return (starts, symbols, node, subset, length) => {
-    const reachableLengths = suffixLengths[node] << length;
-    const unreachableLetters = letters[subset] & ~suffixLetters[node];
-
     for (let start = starts; start !== null; start = start.next) {
       const anchorSymbols = symbols & start.anchor.allowedSymbols;
       if (anchorSymbols !== 0) {
         const bounds = (start.bounds ??= getStartBounds(start, rackBounds, collector.threshold));
         if (
-          bounds.wordLengths & reachableLengths &&
-          !(bounds.requiredLetters & unreachableLetters)
+          (bounds.wordLengths >> length) & suffixLengths[node] &&
+          !(
+            bounds.requiredLetters &&
+            bounds.requiredLetters & letters[subset] & ~suffixLetters[node]
+          )
         ) {
           currentStart = start;
           ({ wordLengths, requiredLetters } = bounds);

@@ -1,4 +1,5 @@
 import { ALL_SYMBOLS_MASK } from '../../lexicon/lexicon';
+import { NO_SYMBOL } from '../../lexicon/symbols';
 import { BOARD_SIZE, type Layout } from '../../rules/layouts';
 import {
   EMPTY_CELL,
@@ -10,7 +11,7 @@ import {
 } from '../grid';
 import type { Position } from '../position';
 import { getSquareType, PLAIN_SQUARE, type SquareType } from '../premiums';
-import { findSymbol, NO_SYMBOL } from './dawg';
+import { findSymbol } from './dawg';
 
 /**
  * A square as seen by the plays of one direction. The squares of a row or column form a doubly
@@ -86,7 +87,7 @@ export function loadIntersections({ grid, ruleSet, lexicon }: Position): readonl
       across.boardSymbols = down.boardSymbols = 0;
       across.allowedSymbols = down.allowedSymbols = ALL_SYMBOLS_MASK;
     } else {
-      const symbol = findSymbol(getCellLetter(cell), lexicon.language);
+      const symbol = findSymbol(getCellLetter(cell), lexicon);
       across.boardSymbols = down.boardSymbols = symbol === NO_SYMBOL ? 0 : 1 << symbol;
       across.allowedSymbols = down.allowedSymbols = across.boardSymbols;
       across.boardValue = down.boardValue = getCellValue(cell, ruleSet);

@@ -1,9 +1,10 @@
 import { ALL_SYMBOLS_MASK } from '../../lexicon/lexicon';
+import { NO_SYMBOL } from '../../lexicon/symbols';
 import { RACK_SIZE } from '../../rules/ruleSets';
 import { BLANK, type Tile } from '../../rules/tiles';
 import { getCellValue } from '../grid';
 import type { Position } from '../position';
-import { findSymbol, NO_SYMBOL } from './dawg';
+import { findSymbol } from './dawg';
 
 /** A subset of a rack is a bitmask in which bit `i` stands for the tile at index `i`. */
 export const SUBSET_COUNT = 1 << RACK_SIZE;
@@ -46,7 +47,7 @@ export function createRackIndex({ rack, ruleSet, lexicon }: Position): RackIndex
 
   rack.forEach((tile, index) => {
     const tileBit = 1 << index;
-    const symbol = findSymbol(tile, lexicon.language);
+    const symbol = findSymbol(tile, lexicon);
     let tileSymbols = 0;
     if (tile === BLANK) {
       blankSubset |= tileBit;

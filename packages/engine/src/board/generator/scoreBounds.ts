@@ -45,65 +45,67 @@ export function getRackBounds(
 }
 
 /**
- * Computes an upper bound for each legal word length from `start`. The bound fills the word with
- * the most valuable rack tiles, and applies every premium to the single most valuable one.
+ * Computes an upper bound of the value for each number of tiles that can be placed from `start`.
+ * The bound takes the most valuable rack tiles, and applies every premium to the top one.
  */
 export function getStartBounds(
   start: Start,
   { rackSize, valueSums, bonuses, topLetter, allLetters }: RackBounds,
   threshold: number,
 ): StartBounds {
-  const { anchor } = start;
+  let { square } = start;
+  const prefixLength = start.anchor.row - square.row + (start.anchor.col - square.col);
+  const minWordLength = prefixLength > 0 ? prefixLength + 1 : MIN_WORD_LENGTH;
+  const isDown = square.direction === 'down';
   const topValue = valueSums[1];
-  let wordLengths = 0;
-  let requiredLetters = allLetters;
-  let coversAnchor = false;
+  const bounds = { threshold, wordLengths: 0, requiredLetters: allLetters };
   let wordLength = 0;
-  let tileCount = 0;
   let boardValue = 0;
   let wordMultiplier = 1;
   let letterPremiums = 0;
   let crossWordCount = 0;
   let crossScore = 0;
-  let crossPremiums = 0;
+  let crossWeight = 0;
 
-  for (let { square } = start; square.allowedSymbols !== 0; square = square.next) {
-    if (!square.isEmpty) {
+  for (let tileCount = 0; tileCount <= rackSize; tileCount++) {
+    for (; square.boardSymbols !== 0; square = square.next) {
       boardValue += square.boardValue;
-    } else if (tileCount === rackSize) {
-      break;
-    } else {
-      const { letterMultiplier, crossMultiplier } = square;
-      tileCount++;
-      wordMultiplier *= square.wordMultiplier;
-      letterPremiums += letterMultiplier - 1;
-      if (crossMultiplier > 0) {
-        crossWordCount++;
-        crossScore += square.crossValue * crossMultiplier;
-        crossPremiums += letterMultiplier * crossMultiplier - 1;
-      }
+      wordLength++;
     }
-    wordLength++;
-    coversAnchor ||= square === anchor;
 
     // A single tile that forms a word in both directions counts as an across play only.
-    const isDuplicate = tileCount === 1 && crossWordCount === 1 && square.direction === 'down';
-    if (coversAnchor && square.next.isEmpty && wordLength >= MIN_WORD_LENGTH && !isDuplicate) {
+    const isDuplicate = isDown && tileCount === 1 && crossWordCount === 1;
+    const isLegal = tileCount > 0 && wordLength >= minWordLength && square.isEmpty && !isDuplicate;
+    if (isLegal) {
       const deficit = threshold - boardValue * wordMultiplier - crossScore - bonuses[tileCount];
-      const premiums = letterPremiums * wordMultiplier + crossPremiums;
+      const premiums = letterPremiums * wordMultiplier + crossWeight - crossWordCount;
       const maxPoints =
         valueSums[tileCount] * wordMultiplier + valueSums[crossWordCount] + topValue * premiums;
       if (maxPoints > deficit) {
-        wordLengths |= 1 << wordLength;
-        if (tileCount < rackSize && requiredLetters !== 0) {
+        bounds.wordLengths |= 1 << wordLength;
+        if (tileCount < rackSize && bounds.requiredLetters !== 0) {
           const maxPointsWithoutTopTile =
             (valueSums[tileCount + 1] - topValue) * wordMultiplier +
             (valueSums[crossWordCount + 1] - topValue) +
             (valueSums[2] - topValue) * premiums;
-          requiredLetters = maxPointsWithoutTopTile > deficit ? 0 : topLetter;
+          bounds.requiredLetters = maxPointsWithoutTopTile > deficit ? 0 : topLetter;
         }
       }
     }
+
+    if (square.allowedSymbols === 0) {
+      break;
+    }
+    const { letterMultiplier, crossMultiplier } = square;
+    wordMultiplier *= square.wordMultiplier;
+    letterPremiums += letterMultiplier - 1;
+    if (crossMultiplier > 0) {
+      crossWordCount++;
+      crossScore += square.crossValue * crossMultiplier;
+      crossWeight += letterMultiplier * crossMultiplier;
+    }
+    square = square.next;
+    wordLength++;
   }
-  return { threshold, wordLengths, requiredLetters };
+  return bounds;
 }

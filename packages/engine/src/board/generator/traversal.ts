@@ -26,15 +26,15 @@ export function generatePlays(position: Position, collector: PlayCollector): voi
   function visitPrefix(node: number, subset: number, length: number): void {
     const level = levels[length];
     const childSymbols = childMasks[node];
+    let symbols = childSymbols & playableSymbols[subset];
+
+    // Plays with a cross-word tend to score more, so they come first to raise the threshold.
+    if (symbols !== 0) {
+      visitStarts(level.hookStarts, symbols, node, subset, length);
+    }
     if (childSymbols & level.boardSymbols) {
       visitStarts(level.tileStarts, childSymbols, node, subset, length);
     }
-
-    let symbols = childSymbols & playableSymbols[subset];
-    if (symbols === 0) {
-      return;
-    }
-    visitStarts(level.hookStarts, symbols, node, subset, length);
 
     // This loop has the same form as that of `extendWord`, where a comment explains it.
     for (let edgeIndex = firstEdges[node]; symbols !== 0; edgeIndex++) {
