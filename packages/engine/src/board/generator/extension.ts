@@ -49,7 +49,7 @@ export function createStartVisitor(context: TraversalContext): StartVisitor {
     const lengths = wordLengths >> length;
 
     // `1 << edge` is the bit of the edge's symbol, because a shift uses only the low five bits.
-    // The steps are inline because a function call would double their cost under Hermes.
+    // The steps are inline because Hermes inlines no function call.
     for (let edgeIndex = firstEdges[node]; symbols !== 0; edgeIndex++) {
       let edge = edges[edgeIndex];
       while ((symbols & (1 << edge)) === 0) {
@@ -63,6 +63,7 @@ export function createStartVisitor(context: TraversalContext): StartVisitor {
         continue;
       }
 
+      // Take one rack tile of the letter, or else one blank. A board tile takes neither.
       const symbol = edge & SYMBOL_MASK;
       const tiles = usableSubset & subsetsBySymbol[symbol] || usableSubset & blankSubset;
       const leave = subset - (tiles & -tiles);
@@ -86,12 +87,10 @@ export function createStartVisitor(context: TraversalContext): StartVisitor {
       const anchorSymbols = symbols & start.anchor.allowedSymbols;
       if (anchorSymbols !== 0) {
         const bounds = (start.bounds ??= getStartBounds(start, rackBounds, collector.threshold));
+        const pendingLetters = bounds.requiredLetters && bounds.requiredLetters & letters[subset];
         if (
           (bounds.wordLengths >> length) & suffixLengths[node] &&
-          !(
-            bounds.requiredLetters &&
-            bounds.requiredLetters & letters[subset] & ~suffixLetters[node]
-          )
+          !(pendingLetters && pendingLetters & ~suffixLetters[node])
         ) {
           currentStart = start;
           ({ wordLengths, requiredLetters } = bounds);

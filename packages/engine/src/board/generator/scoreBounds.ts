@@ -10,11 +10,20 @@ export interface RackBounds {
   rackSize: number;
   /** The value sum of that many of the most valuable tiles. */
   valueSums: Int32Array;
+  valueSumsWithoutTopTile: Int32Array;
   /** The highest sum of the bingo bonus and the leave value. */
   bonuses: Float64Array;
   /** The letter of the most valuable tile, as a mask. */
   topLetter: number;
   allLetters: number;
+}
+
+function getPrefixSums(values: Int32Array): Int32Array {
+  const sums = new Int32Array(RACK_SIZE + 1);
+  values.forEach((value, index) => {
+    sums[index + 1] = sums[index] + value;
+  });
+  return sums;
 }
 
 export function getRackBounds(
@@ -24,13 +33,7 @@ export function getRackBounds(
 ): RackBounds {
   const values = Int32Array.from(rack, (tile) => getCellValue(tile, ruleSet));
   const topLetter = letters[1 << values.indexOf(Math.max(...values))];
-  const valueSums = new Int32Array(RACK_SIZE + 1);
-  values
-    .sort()
-    .reverse()
-    .forEach((value, index) => {
-      valueSums[index + 1] = valueSums[index] + value;
-    });
+  values.sort().reverse();
 
   const bonuses = new Float64Array(RACK_SIZE + 1).fill(-Infinity);
   for (let leave = 0; leave < fullSubset; leave++) {
@@ -41,23 +44,42 @@ export function getRackBounds(
   }
   bonuses[RACK_SIZE] += ruleSet.bingoBonus;
 
-  return { rackSize: rack.length, valueSums, bonuses, topLetter, allLetters: letters[fullSubset] };
+  return {
+    rackSize: rack.length,
+    valueSums: getPrefixSums(values),
+    valueSumsWithoutTopTile: getPrefixSums(values.subarray(1)),
+    bonuses,
+    topLetter,
+    allLetters: letters[fullSubset],
+  };
 }
 
 /**
- * Computes an upper bound of the value for each number of tiles that can be placed from `start`.
- * The bound takes the most valuable rack tiles, and applies every premium to the top one.
+ * Returns an upper bound of the points from `tileCount` rack tiles. It takes the most valuable
+ * tiles, and counts the top one `premiums` more times for the premium squares.
  */
+function getMaxPoints(
+  valueSums: Int32Array,
+  tileCount: number,
+  wordMultiplier: number,
+  crossWordCount: number,
+  premiums: number,
+): number {
+  return (
+    valueSums[tileCount] * wordMultiplier + valueSums[crossWordCount] + valueSums[1] * premiums
+  );
+}
+
+/** Compares `threshold` with an upper bound of the value of each legal word length from `start`. */
 export function getStartBounds(
   start: Start,
-  { rackSize, valueSums, bonuses, topLetter, allLetters }: RackBounds,
+  { rackSize, valueSums, valueSumsWithoutTopTile, bonuses, topLetter, allLetters }: RackBounds,
   threshold: number,
 ): StartBounds {
   let { square } = start;
   const prefixLength = start.anchor.row - square.row + (start.anchor.col - square.col);
   const minWordLength = prefixLength > 0 ? prefixLength + 1 : MIN_WORD_LENGTH;
   const isDown = square.direction === 'down';
-  const topValue = valueSums[1];
   const bounds = { threshold, wordLengths: 0, requiredLetters: allLetters };
   let wordLength = 0;
   let boardValue = 0;
@@ -79,15 +101,16 @@ export function getStartBounds(
     if (isLegal) {
       const deficit = threshold - boardValue * wordMultiplier - crossScore - bonuses[tileCount];
       const premiums = letterPremiums * wordMultiplier + crossWeight - crossWordCount;
-      const maxPoints =
-        valueSums[tileCount] * wordMultiplier + valueSums[crossWordCount] + topValue * premiums;
-      if (maxPoints > deficit) {
+      if (getMaxPoints(valueSums, tileCount, wordMultiplier, crossWordCount, premiums) > deficit) {
         bounds.wordLengths |= 1 << wordLength;
         if (tileCount < rackSize && bounds.requiredLetters !== 0) {
-          const maxPointsWithoutTopTile =
-            (valueSums[tileCount + 1] - topValue) * wordMultiplier +
-            (valueSums[crossWordCount + 1] - topValue) +
-            (valueSums[2] - topValue) * premiums;
+          const maxPointsWithoutTopTile = getMaxPoints(
+            valueSumsWithoutTopTile,
+            tileCount,
+            wordMultiplier,
+            crossWordCount,
+            premiums,
+          );
           bounds.requiredLetters = maxPointsWithoutTopTile > deficit ? 0 : topLetter;
         }
       }
