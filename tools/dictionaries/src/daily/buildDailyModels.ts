@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import {
   searchGuesses,
@@ -16,6 +17,7 @@ import { writeJson } from '../textFiles';
 import { createEnglishPrior } from './englishPrior';
 
 const ENGINE_DIRECTORY = path.join(__dirname, '../../../../packages/engine');
+const MODELS_PATH = 'src/daily/models.json';
 
 /** Outside English, a tier is already a band of frequency ranks. */
 const TIER_PRIOR: AnswerPrior = {
@@ -62,5 +64,7 @@ export function buildDailyModels(debianDirectory: string): void {
     language,
     createModel(language, debianDirectory),
   ]);
-  writeJson(ENGINE_DIRECTORY, 'src/daily/models.json', Object.fromEntries(models));
+  writeJson(ENGINE_DIRECTORY, MODELS_PATH, Object.fromEntries(models));
+  // The file lies among the sources, whose format is checked.
+  execFileSync('npx', ['prettier', '--write', MODELS_PATH], { cwd: ENGINE_DIRECTORY });
 }
