@@ -70,7 +70,7 @@ export function settleScan(
     const request = await findRequest(transaction, key);
     assertNotCancelled(request);
     if (request?.state !== 'running' || request.deadlineAt <= new Date()) {
-      throw createScanTimeoutError();
+      throw new ApiError('scan_timeout', `The scan exceeded its ${SCAN_DEADLINE_MS} ms deadline.`);
     }
 
     const result = { ...reading, usedCredit: await createCharge(transaction, key, localDate) };
@@ -105,10 +105,6 @@ export function cancelScan(database: Database, key: ScanKey): Promise<ScanResult
     await saveRequest(transaction, key, { state: 'cancelled', imageHash: null, result: null });
     return null;
   });
-}
-
-export function createScanTimeoutError(): ApiError {
-  return new ApiError('scan_timeout', `The scan exceeded its deadline of ${SCAN_DEADLINE_MS} ms.`);
 }
 
 function findRequest(transaction: Database, key: ScanKey): Promise<ScanRequestTable | undefined> {

@@ -33,10 +33,10 @@ test('passes the decoded image and the language to the recognizer', async () => 
 
   await client.requestScan({ imageBase64, language: 'es' });
 
-  expect(server.dependencies.recognizer.recognizeBoard).toHaveBeenCalledWith(
-    { imageBytes: Buffer.from(imageBase64, 'base64'), language: 'es' },
-    expect.any(AbortSignal),
-  );
+  expect(server.dependencies.recognizer.recognizeBoard).toHaveBeenCalledWith({
+    imageBytes: Buffer.from(imageBase64, 'base64'),
+    language: 'es',
+  });
 });
 
 describe('failure', () => {

@@ -1,25 +1,18 @@
 import { createHash } from 'node:crypto';
 
 import type { ErrorCode, ScanRequest, ScanResponse } from '@word-finder/contract';
-import type { LanguageCode } from '@word-finder/engine/rules';
 
 import { ApiError } from '../apiError';
 import { readBalance } from '../credits/balance';
 import { hashInstallId } from '../credits/installs';
 import { getLocalDay } from '../credits/localDay';
-import {
-  admitScan,
-  createScanTimeoutError,
-  failScan,
-  SCAN_DEADLINE_MS,
-  settleScan,
-  type Scan,
-} from '../credits/scanLedger';
+import { admitScan, failScan, settleScan, type Scan } from '../credits/scanLedger';
 import type { ScanResult } from '../database/schema';
 import type { Dependencies } from '../dependencies';
 import { refreshExpiredSubscriptions } from '../purchases/purchaseRefresh';
 import { MAX_IMAGE_PIXELS, validateImage } from '../recognition/imageValidation';
 import type { RefusalReason } from '../recognition/recognitionResult';
+import type { RecognitionTask } from './recognitionPool';
 
 const REFUSAL_ERRORS: Record<RefusalReason, [code: ErrorCode, message: string]> = {
   unsupportedFormat: ['invalid_image', 'imageBase64 is not a JPEG, PNG or WebP file in base64.'],
@@ -54,7 +47,8 @@ export async function performScan(
   await refreshExpiredSubscriptions(dependencies, installHash);
   const storedResult = await admitScan(database, scan);
   const result =
-    storedResult ?? (await completeScan(dependencies, scan, imageBytes, request.language));
+    storedResult ??
+    (await completeScan(dependencies, scan, { imageBytes, language: request.language }));
 
   return { ...result, balance: await readBalance(database, installHash, request.utcOffsetMinutes) };
 }
@@ -62,18 +56,16 @@ export async function performScan(
 async function completeScan(
   { database, recognizer }: Dependencies,
   scan: Scan,
-  imageBytes: Uint8Array,
-  language: LanguageCode,
+  task: RecognitionTask,
 ): Promise<ScanResult> {
-  const deadlineSignal = AbortSignal.timeout(SCAN_DEADLINE_MS);
   try {
-    const recognition = await recognizer.recognizeBoard({ imageBytes, language }, deadlineSignal);
+    const recognition = await recognizer.recognizeBoard(task);
     if (recognition.status === 'refused') {
       throw new ApiError(...REFUSAL_ERRORS[recognition.reason]);
     }
     return await settleScan(database, scan, recognition.board);
   } catch (error) {
     await failScan(database, scan.key);
-    throw deadlineSignal.aborted ? createScanTimeoutError() : error;
+    throw error;
   }
 }

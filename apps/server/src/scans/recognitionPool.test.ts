@@ -20,16 +20,23 @@ test('runs the real recognition in a worker thread', async () => {
     .jpeg()
     .toBuffer();
 
-  const result = await pool.recognizeBoard(
-    { imageBytes: blankImage, language: 'en' },
-    new AbortController().signal,
-  );
+  const result = await pool.recognizeBoard({ imageBytes: blankImage, language: 'en' });
 
   expect(result).toEqual({ status: 'refused', reason: 'noBoard' });
 });
 
 describe('with one fake worker', () => {
+  let timeoutController;
+
+  function startBlockingTask() {
+    jest.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(timeoutController.signal);
+    return pool.recognizeBoard(BLOCKING_TASK);
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
   beforeEach(async () => {
+    timeoutController = new AbortController();
     pool = createRecognitionPool(1, FAKE_WORKER_PATH);
     server.dependencies.recognizer = pool;
     // Waits for the worker to start.
@@ -47,27 +54,25 @@ describe('with one fake worker', () => {
   });
 
   test('replaces a blocked worker when its task times out', async () => {
-    const blockedTask = pool.recognizeBoard(BLOCKING_TASK, AbortSignal.timeout(50));
+    const blockedTask = startBlockingTask();
+
+    timeoutController.abort();
 
     await expect(blockedTask).rejects.toMatchObject({ name: 'AbortError' });
     expect(await server.createClient().requestScan()).toMatchObject({ status: 200 });
   });
 
   describe('and a full queue', () => {
-    let controller;
     let blockedTasks;
 
     beforeEach(() => {
-      controller = new AbortController();
       blockedTasks = Promise.allSettled(
-        Array.from({ length: 1 + QUEUE_LENGTH_PER_WORKER }, () =>
-          pool.recognizeBoard(BLOCKING_TASK, controller.signal),
-        ),
+        Array.from({ length: 1 + QUEUE_LENGTH_PER_WORKER }, startBlockingTask),
       );
     });
 
     afterEach(async () => {
-      controller.abort();
+      timeoutController.abort();
       await blockedTasks;
     });
 
@@ -82,7 +87,7 @@ describe('with one fake worker', () => {
     });
 
     test('rejects a task whose request arrived before the queue filled', async () => {
-      const task = pool.recognizeBoard(BLOCKING_TASK, controller.signal);
+      const task = pool.recognizeBoard(BLOCKING_TASK);
 
       await expect(task).rejects.toMatchObject({ code: 'server_busy' });
     });

@@ -6,13 +6,20 @@ import { Piscina } from 'piscina';
 import { ApiError } from '../apiError';
 import type { RecognitionResult } from '../recognition/recognitionResult';
 import { disableOnnxTelemetry } from '../recognition/telemetry';
+import { MINUTE_MS } from '../time';
 
 const RECOGNITION_WORKER_PATH = path.join(__dirname, 'recognitionWorker.cjs');
 
 /** Keeps the longest wait in the queue well below the deadline of a scan. */
 export const QUEUE_LENGTH_PER_WORKER = 4;
 
-interface RecognitionTask {
+/**
+ * Terminating a worker while it is inside onnxruntime aborts the whole process. A task that is
+ * merely past its scan's deadline is therefore left to finish, and settlement discards its result.
+ */
+const STUCK_TASK_TIMEOUT_MS = 2 * MINUTE_MS;
+
+export interface RecognitionTask {
   imageBytes: Uint8Array;
   language: LanguageCode;
 }
@@ -20,8 +27,7 @@ interface RecognitionTask {
 export interface Recognizer {
   /** Throws `server_busy` if the queue is full. */
   assertCapacity(): void;
-  /** Aborting `signal` removes the task from the queue or terminates its worker. */
-  recognizeBoard(task: RecognitionTask, signal: AbortSignal): Promise<RecognitionResult>;
+  recognizeBoard(task: RecognitionTask): Promise<RecognitionResult>;
 }
 
 export interface RecognitionPool extends Recognizer {
@@ -51,9 +57,9 @@ export function createRecognitionPool(
 
   return {
     assertCapacity,
-    async recognizeBoard(task, signal) {
+    async recognizeBoard(task) {
       assertCapacity();
-      return pool.run(task, { signal });
+      return pool.run(task, { signal: AbortSignal.timeout(STUCK_TASK_TIMEOUT_MS) });
     },
     close: () => pool.close(),
   };
