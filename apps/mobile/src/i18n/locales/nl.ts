@@ -309,13 +309,13 @@ export const nl: Translation = {
     useFilters: 'Filters gebruiken',
     examplesTitle: 'Vraag bijvoorbeeld',
     examples: {
-      ending: 'Woorden van 6 letters met een K die eindigen op en',
+      ending: 'Woorden van 6 letters met een N die eindigen op ig',
       without: 'Woorden met een X maar zonder E',
       position: '5 letters, tweede letter R, zonder A of E',
       rack: 'Wat kan ik maken met Q, U, T, E en een blanco?',
       palindrome: 'Palindromen van minstens 5 letters',
     },
-    exampleAnswer: 'ZOEKEN',
+    exampleAnswer: 'HANDIG',
     lockedTitle: 'Zoek in je eigen woorden',
     lockedMessage:
       'Typ of zeg wat je zoekt en wij maken er filters van die je kunt bijstellen. Dit hoort bij Ultra.',

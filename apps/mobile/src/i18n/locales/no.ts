@@ -313,13 +313,13 @@ export const no: Translation = {
     useFilters: 'Bruk filtre i stedet',
     examplesTitle: 'Prøv å spørre',
     examples: {
-      ending: 'Ord på 6 bokstaver med K som slutter på er',
+      ending: 'Ord på 6 bokstaver med K som slutter på ig',
       without: 'Ord med C men uten E',
       position: '5 bokstaver, andre bokstav er R, uten A eller E',
       rack: 'Hva kan jeg lage av K, U, T, E og en blank?',
       palindrome: 'Palindromer med minst 5 bokstaver',
     },
-    exampleAnswer: 'SUKKER',
+    exampleAnswer: 'RIKTIG',
     lockedTitle: 'Søk med dine egne ord',
     lockedMessage:
       'Skriv eller si hva du er ute etter, så gjør vi det om til filtre du kan finjustere. Det er en del av Ultra.',
