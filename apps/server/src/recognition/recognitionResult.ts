@@ -1,16 +1,10 @@
 import type { Layout } from '@word-finder/engine/rules';
 
-/** A cell whose confidence is below this value is shown to the player for review. */
-export const UNCERTAIN_CELL_THRESHOLD = 0.9;
+import type { Point } from './geometry';
 
 export type ImageRefusalReason = 'unsupportedFormat' | 'imageTooLarge' | 'corruptImage';
 export type BoardRefusalReason = 'noBoard' | 'boardCutOff' | 'tooBlurred';
 export type RefusalReason = ImageRefusalReason | BoardRefusalReason;
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 export interface RecognizedBoard {
   /** `grid[row][column]` is `""`, a tile (`"A"`, `"CH"`), a blank's letter in lowercase, or `"?"`. */
