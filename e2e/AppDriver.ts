@@ -50,9 +50,9 @@ export class AppDriver {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
-  /** Returns the rendered rows of a result list. Each label starts with the word and its score. */
+  /** Returns the rendered rows of a result list. A label starts with the word; its last number is the score. */
   getResultRows() {
-    return this.getControl(/^\p{Lu}+, \d+ /u);
+    return this.getControl(/^\p{Lu}{2,}, .*\d+ /u);
   }
 
   async getResults() {
@@ -66,8 +66,10 @@ export class AppDriver {
     // The list recycles rows, so their order in the document is not their order on the screen.
     return rows
       .sort((first, second) => first.top - second.top)
-      .map(({ label }) => label.split(', '))
-      .map(([word, points]) => ({ word, score: parseInt(points) }));
+      .map(({ label }) => ({
+        word: label.split(',')[0],
+        score: Number(label.match(/\d+/g)?.at(-1)),
+      }));
   }
 
   async tapControl(name: string | RegExp, role: Role = 'button') {
@@ -79,7 +81,8 @@ export class AppDriver {
   }
 
   async openTool(tool: keyof typeof en.tools) {
-    await this.tapControl(new RegExp(`^${this.texts.tools[tool].name}`));
+    const title = tool === 'wordFinder' ? this.texts.home.heroTitle : this.texts.tools[tool].name;
+    await this.tapControl(new RegExp(`^${title}`));
   }
 
   async openDictionaryPicker() {

@@ -11,9 +11,12 @@ const { PREVIEW_URL, CHROMIUM_PATH } = process.env;
 function findChromium() {
   return (
     CHROMIUM_PATH ??
-    execSync('command -v chromium || command -v chromium-browser || command -v google-chrome', {
-      encoding: 'utf8',
-    }).trim()
+    execSync(
+      'command -v chromium-headless-shell || command -v chromium || command -v chromium-browser || command -v google-chrome',
+      {
+        encoding: 'utf8',
+      },
+    ).trim()
   );
 }
 
@@ -39,7 +42,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'tests' },
-    { name: 'screenshots', testDir: 'screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'screenshots', testDir: 'screenshots', use: { deviceScaleFactor: 1.5 } },
   ],
   webServer: PREVIEW_URL
     ? []

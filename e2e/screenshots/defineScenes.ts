@@ -4,8 +4,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { test, type AppDriver } from '../AppDriver';
-
-export const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+import { OUTPUT_DIRECTORY } from './outputDirectory';
 
 interface Scene {
   name: string;
@@ -15,21 +14,21 @@ interface Scene {
   arrange(app: AppDriver): Promise<unknown>;
 }
 
-const THEME_VARIANTS = { light: { colorScheme: 'light' }, dark: { colorScheme: 'dark' } } as const;
-const LAYOUT_VARIANTS = {
-  small: { viewport: { width: 320, height: 568 } },
-  german: { locale: 'de-DE' },
-  'large-text': {},
-  keyboard: { viewport: { width: 390, height: 844 - 302 } },
-  tablet: { viewport: { width: 820, height: 1180 }, deviceScaleFactor: 1 },
+const KEYBOARD_HEIGHT = 302;
+const VIEWPORTS = {
+  small: { width: 320, height: 568 },
+  keyboard: { width: 390, height: 844 - KEYBOARD_HEIGHT },
+  tablet: { width: 820, height: 1180 },
 };
 
 const MIN_TARGET_SIZE = 44;
-/** Covers the longest animation, and the reads of the visible glosses. */
-const RENDER_DELAY_MS = 600;
+/** Longer than any animation or debounce that precedes a request. */
+const IDLE_DURATION_MS = 900;
 
 async function findAxeViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    .exclude('#system-bars')
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .setLegacyMode()
     .analyze();
@@ -53,34 +52,59 @@ function findSmallTargets(page: Page) {
     );
 }
 
-function defineVariant(variant: string, scenes: Scene[]) {
-  for (const { name, arrange } of scenes) {
-    test(name, async ({ app, page }) => {
-      if (variant === 'large-text') {
-        await page.evaluate(() => localStorage.setItem('controls.textScale', '2'));
-        await app.launchApp();
-      }
-      await arrange(app);
-      await page.waitForTimeout(RENDER_DELAY_MS);
-      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${name}.png`) });
-
-      if (variant in THEME_VARIANTS) {
-        expect.soft(await findSmallTargets(page)).toEqual([]);
-        expect(await findAxeViolations(page)).toEqual([]);
-      }
-    });
+async function waitUntilIdle(page: Page) {
+  let isBusy = true;
+  while (isBusy) {
+    isBusy = await page.waitForEvent('requestfinished', { timeout: IDLE_DURATION_MS }).then(
+      () => true,
+      () => false,
+    );
   }
+}
+
+async function saveScreenshot(page: Page, variant: string, name: string) {
+  await waitUntilIdle(page);
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${name}.png`) });
+}
+
+function defineScene({ name, isMain, arrange }: Scene) {
+  test(`${name} in both themes`, async ({ app, page }) => {
+    await arrange(app);
+
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await saveScreenshot(page, colorScheme, name);
+      expect.soft(await findAxeViolations(page)).toEqual([]);
+    }
+    expect.soft(await findSmallTargets(page)).toEqual([]);
+
+    for (const [variant, viewport] of Object.entries(isMain ? VIEWPORTS : {})) {
+      await page.emulateMedia({ colorScheme: 'light' });
+      await page.setViewportSize(viewport);
+      await saveScreenshot(page, variant, name);
+    }
+  });
+}
+
+function defineTextVariants({ name, arrange }: Scene) {
+  test(`${name} with large text`, async ({ app, page }) => {
+    await page.evaluate(() => localStorage.setItem('controls.textScale', '2'));
+    await app.launchApp();
+    await arrange(app);
+    await saveScreenshot(page, 'large-text', name);
+  });
+
+  test.describe(() => {
+    test.use({ locale: 'de-DE' });
+    test(`${name} in German`, async ({ app, page }) => {
+      await arrange(app);
+      await saveScreenshot(page, 'german', name);
+    });
+  });
 }
 
 /** Captures each scene in both themes, and checks its accessibility and its touch targets. */
 export function defineScenes(scenes: Scene[]) {
-  for (const [variant, options] of Object.entries({ ...THEME_VARIANTS, ...LAYOUT_VARIANTS })) {
-    test.describe(variant, () => {
-      test.use(options);
-      defineVariant(
-        variant,
-        variant in THEME_VARIANTS ? scenes : scenes.filter(({ isMain }) => isMain),
-      );
-    });
-  }
+  scenes.forEach(defineScene);
+  scenes.filter(({ isMain }) => isMain).forEach(defineTextVariants);
 }

@@ -17,8 +17,8 @@ async function openSavedWords(app: AppDriver, tab: 'queries' | 'favorites', word
 }
 
 async function swipeFavorite(app: AppDriver) {
-  await openSavedWords(app, 'favorites', ['QUARTZ', 'OXIDE']);
-  await app.swipeLeft(app.getControl(/^OXIDE/));
+  await openSavedWords(app, 'favorites', ['QUARTZ', 'JINXED']);
+  await app.swipeLeft(app.getControl(/^JINXED/));
 }
 
 async function openSettingsRow(app: AppDriver, name: RegExp) {

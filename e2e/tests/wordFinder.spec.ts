@@ -7,7 +7,7 @@ test.beforeEach(({ app }) => app.openTool('wordFinder'));
 test('acceptance 1: a blank completes QUIET, in a list sorted by score', async ({ app }) => {
   await app.enterText('Your rack', 'QU#TE');
 
-  const row = app.getControl(/^QUIET, 13 points, blank for I/);
+  const row = app.getControl(/^QUIET, .*13 points, blank for I$/);
   await expect(row.getByText('I', { exact: true })).toHaveCSS('text-decoration-line', 'underline');
   const scores = (await app.getResults()).map(({ score }) => score);
   expect(scores).toEqual([...scores].sort((first, second) => second - first));
@@ -34,5 +34,5 @@ test('typing follows a tap on the tiles', async ({ app, page }) => {
   await app.getControl('Your rack', 'textbox').click({ position: { x: 20, y: 20 } });
   await page.keyboard.type('z');
 
-  await expect(app.getControl(/^QUIZ, 22 points/)).toBeVisible();
+  await expect(app.getControl(/^QUIZ, .*22 points/)).toBeVisible();
 });

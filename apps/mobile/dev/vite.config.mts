@@ -59,7 +59,7 @@ export default defineConfig(({ mode }) => {
     },
     build: {
       outDir: 'build',
-      minify: false,
+
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: { input: ENTRY_PAGES },

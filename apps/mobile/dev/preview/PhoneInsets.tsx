@@ -11,7 +11,7 @@ export function PhoneInsets({ children }: { children: ReactNode }): ReactNode {
   return (
     <SafeAreaInsetsContext value={INSETS}>
       {children}
-      <View aria-hidden style={styles.overlay}>
+      <View id="system-bars" aria-hidden style={styles.overlay}>
         <Text allowFontScaling={false} style={styles.clock}>
           9:41
         </Text>

@@ -29,3 +29,9 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* A native header insets its trailing item. */
+div:has(> h1[aria-level]) + div {
+  min-width: max-content;
+  padding-right: 16px;
+}

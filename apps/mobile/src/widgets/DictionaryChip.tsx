@@ -14,11 +14,12 @@ export function DictionaryChip({ isShort = false }: { isShort?: boolean }): Reac
   const navigation = useAppNavigation();
   const dictionary = useDictionary();
   const name = getDictionaryName(dictionary, t);
+  const code = dictionary.language.toUpperCase();
 
   return (
     <Chip
-      label={isShort ? dictionary.language.toUpperCase() : name}
-      accessibilityLabel={t('dictionary.chipLabel', { name })}
+      label={isShort ? code : name}
+      accessibilityLabel={t('dictionary.chipLabel', { name: isShort ? `${code}, ${name}` : name })}
       icon={isShort ? undefined : BookOpen}
       trailingIcon={ChevronDown}
       onPress={() => navigation.navigate('dictionaryPicker')}

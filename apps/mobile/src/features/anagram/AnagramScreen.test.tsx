@@ -18,7 +18,7 @@ test('marks only the words that use every letter', async () => {
 
   await enterText('Letters', 'LISTEN');
 
-  expect(await screen.findByLabelText(/, Anagram$/)).toHaveTextContent(/SILENT/);
+  expect(await screen.findByLabelText(/, Anagram,/)).toHaveTextContent(/SILENT/);
 });
 
 test('omits two-letter words in Scramble', async () => {

@@ -9,7 +9,7 @@ import { useRecordQuery } from '../../state/useRecordQuery';
 import { useSearch, type SearchContext } from '../../state/useSearch';
 import { PinnedArea } from '../../ui/layout/PinnedArea';
 import { Screen } from '../../ui/layout/Screen';
-import { getRackFormat } from '../../widgets/filters/filteredSearch';
+import { getLettersFormat } from '../../widgets/filters/filteredSearch';
 import { RackField } from '../../widgets/input/RackField';
 import { SearchResults } from '../../widgets/results/SearchResults';
 import { ToolIntro } from '../../widgets/results/ToolIntro';
@@ -34,7 +34,7 @@ export function AnagramScreen({
   const { language } = useDictionary();
   const ruleSet = useRuleSet(language);
   const [text, setText] = useState(params?.text ?? '');
-  const format = useMemo(() => ({ ...getRackFormat(language), joinsDigraphs: false }), [language]);
+  const format = useMemo(() => getLettersFormat(language), [language]);
   const letters = useMemo(() => parseRack(text, format).tiles, [text, format]);
   const search = useSearch(letters.length > 0 ? letters : null, SEARCHES[tool]);
   useRecordQuery(tool, letters.length > 0 ? { text: letters.join(''), options: {} } : null);

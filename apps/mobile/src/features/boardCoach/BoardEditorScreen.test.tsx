@@ -108,7 +108,7 @@ test('scores a blank on the board as 0 after a restart', async () => {
   await restartApp(services, 'home');
   await pressControl(/^Continue/);
 
-  expect(await screen.findByLabelText(/^ZOOS, 3 points/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^ZOOS, .*, 3 points/)).toBeOnTheScreen();
 });
 
 test("closes the square editor on Android's back action", async () => {

@@ -23,7 +23,7 @@ test('goes from a photo to the best plays', async () => {
   await enterText('Your rack', 'S');
   await pressControl('Find best plays');
 
-  expect(await screen.findByLabelText(/^CATS, 6 points/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^CATS, .*, 6 points/)).toBeOnTheScreen();
 });
 
 test('offers the photo library when the camera is denied', async () => {

@@ -22,7 +22,7 @@ async function renderPlays(gameOverrides = {}, settings = {}) {
 test('describes a play in one sentence', async () => {
   await renderPlays();
 
-  expect(await screen.findByLabelText('CATS, 6 points, H8 across, Keeps Q')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('CATS, H8 across, Keeps Q, 6 points')).toBeOnTheScreen();
 });
 
 test('opens the selected play to its score breakdown', async () => {
@@ -62,7 +62,7 @@ test('recomputes the plays for another rule set', async () => {
   await pressControl(/^Feud/, 'radio');
   await pressControl('Find best plays');
 
-  expect(await screen.findByLabelText(/^CATS, 7 points/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^CATS, .*, 7 points/)).toBeOnTheScreen();
 });
 
 test('recomputes the plays for another dictionary', async () => {
@@ -74,7 +74,7 @@ test('recomputes the plays for another dictionary', async () => {
   await pressControl(/^Casual/, 'radio');
   await pressControl('Find best plays');
 
-  expect(await screen.findByLabelText(/^SCAT, 6 points/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^SCAT, .*, 6 points/)).toBeOnTheScreen();
 });
 
 test('stores the latest analysis of a typed board without a scan', async () => {

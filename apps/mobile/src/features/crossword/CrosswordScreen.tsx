@@ -44,7 +44,7 @@ export function CrosswordScreen({ route: { params } }: ScreenProps<'crossword'>)
           placeholder={t('crossword.placeholder')}
           value={pattern}
           notices={notices}
-          isPattern
+          field="pattern"
           autoFocus={!params}
           onChangeText={setText}
         >

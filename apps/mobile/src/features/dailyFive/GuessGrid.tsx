@@ -96,7 +96,7 @@ export function GuessGrid({ session }: { session: DailySessionState }): ReactNod
               {t('dailyFive.guessNumber', { guess: visibleRowCount, total: MAX_ROW_COUNT })}
             </Text>
           </Column>
-          <MicButton field="letters" language={language} onText={session.addGuess} />
+          <MicButton field="word" language={language} onText={session.addGuess} />
         </Row>
         <ChipGroup layout="center">
           <LetterKeys language={language} onPress={(letter) => session.setText(text + letter)} />

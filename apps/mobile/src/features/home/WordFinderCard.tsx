@@ -20,11 +20,7 @@ export function WordFinderCard(): ReactNode {
   const ruleSet = useRuleSet(useDictionary().language);
 
   return (
-    <Touchable
-      aria-label={`${t('tools.wordFinder.name')}. ${t('home.heroTitle')}`}
-      onPress={() => navigation.navigate('wordFinder')}
-      style={styles.card}
-    >
+    <Touchable onPress={() => navigation.navigate('wordFinder')} style={styles.card}>
       <Row gap="sm">
         <Column fills>
           <Text variant="heading" color="onHero">
@@ -36,7 +32,10 @@ export function WordFinderCard(): ReactNode {
         </Column>
         <Icon icon={ArrowRight} color="onHero" />
       </Row>
-      <TileRow tiles={getWordFaces(t('home.heroTiles'), ruleSet)} />
+      <TileRow
+        tiles={getWordFaces(t('home.heroTiles'), ruleSet)}
+        label={t('tools.wordFinder.name')}
+      />
     </Touchable>
   );
 }

@@ -11,7 +11,7 @@ import { Column } from '../../ui/layout/Stack';
 import { useIsCompact } from '../../ui/theme/useIsCompact';
 import { FilterChips } from '../../widgets/filters/FilterChips';
 import { INITIAL_FILTERS, type FilterType } from '../../widgets/filters/filterDefaults';
-import { getRackFormat } from '../../widgets/filters/filteredSearch';
+import { getLettersFormat } from '../../widgets/filters/filteredSearch';
 import { TilesChip } from '../../widgets/filters/TilesChip';
 import type { Ask } from './useAsk';
 
@@ -50,7 +50,7 @@ export function AskFilters({
           <TilesChip
             kind="rack"
             text={rack}
-            format={getRackFormat(language)}
+            format={getLettersFormat(language)}
             isHiddenWhenEmpty
             onChangeText={setRack}
           />

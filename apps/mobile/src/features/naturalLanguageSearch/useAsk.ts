@@ -10,7 +10,7 @@ import { useServices } from '../../state/services';
 import { useRecordQuery } from '../../state/useRecordQuery';
 import { useSearch, type Search } from '../../state/useSearch';
 import {
-  getRackFormat,
+  getLettersFormat,
   runFilteredSearch,
   type FilteredResult,
 } from '../../widgets/filters/filteredSearch';
@@ -62,8 +62,10 @@ export function useAsk(initialInput?: QueryInput): Ask {
   });
 
   const query = useMemo(() => {
-    const { tiles } = parseRack(rack, getRackFormat(language));
-    return tiles.length + filters.length === 0 ? null : { rack: tiles, filters };
+    const { tiles } = parseRack(rack, getLettersFormat(language));
+    return tiles.length + filters.length === 0
+      ? null
+      : { rack: tiles, filters, joinsDigraphs: false };
   }, [rack, language, filters]);
   useRecordQuery('ask', query && { text: parsedText, options: { filters, rack } });
 

@@ -33,6 +33,7 @@ export function VerifierScreen({ route: { params } }: ScreenProps<'verifier'>): 
     <Screen>
       <PinnedArea>
         <LetterField
+          field="word"
           label={t('verifier.words')}
           placeholder={t('verifier.placeholder')}
           value={text}

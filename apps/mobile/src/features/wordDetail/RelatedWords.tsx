@@ -64,7 +64,9 @@ export function RelatedWords({ word, dictionary, onSelectWord }: RelatedWordsPro
             <Chip
               key={link.label}
               label={link.label}
-              accessibilityLabel={link.word}
+              accessibilityLabel={
+                link.label === link.word ? undefined : `${link.label} ${link.word}`
+              }
               onPress={() => onSelectWord(link.word)}
             />
           ))}

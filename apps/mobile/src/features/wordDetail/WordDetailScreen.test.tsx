@@ -27,7 +27,7 @@ test('names the base word of an inflection', async () => {
 test('opens the word that a hook forms', async () => {
   await renderDetail('CAT');
 
-  await pressControl('SCAT');
+  await pressControl('S + SCAT');
 
   expect(await screen.findByRole('img', { name: 'SCAT' })).toBeOnTheScreen();
 });

@@ -29,7 +29,7 @@ describe('rack', () => {
     await enterText('Your rack', 'QU?TE');
 
     expect(
-      await screen.findByLabelText('QUIET, 13 points, blank for I, free of noise'),
+      await screen.findByLabelText('QUIET, free of noise, 13 points, blank for I'),
     ).toBeOnTheScreen();
   });
 
@@ -38,7 +38,7 @@ describe('rack', () => {
 
     await pressControl('Try RETINAS');
 
-    expect(await screen.findByLabelText('RETAINS, 43 points, +35')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('RETAINS, +35, 43 points')).toBeOnTheScreen();
   });
 
   test('adds a blank with its key', async () => {

@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   tile: { pointerEvents: 'none' },
-  centered: { justifyContent: 'center' },
+  centered: { justifyContent: 'center', paddingBottom: FAN.maxDrop },
 });

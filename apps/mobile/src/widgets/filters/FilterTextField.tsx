@@ -53,7 +53,7 @@ export function FilterTextField({
       label={label}
       value={text}
       notices={notices}
-      isPattern={syntax === 'pattern'}
+      field={syntax === 'pattern' ? 'pattern' : 'letters'}
       isInSheet
       autoFocus
       onChangeText={handleChangeText}

@@ -12,6 +12,13 @@ import type { FilterOfType } from './filterDefaults';
 
 export const ALTERNATIVE_SEPARATOR = '/';
 
+const MAX_LISTED_ALTERNATIVE_COUNT = 5;
+
+function describeAlternatives(alternatives: readonly string[]): string {
+  const ellipsis = alternatives.length > MAX_LISTED_ALTERNATIVE_COUNT ? '…' : '';
+  return alternatives.slice(0, MAX_LISTED_ALTERNATIVE_COUNT).join(ALTERNATIVE_SEPARATOR) + ellipsis;
+}
+
 /** Describes a choice of one among `letters`. */
 function describeLetterSet(letters: string, language: LanguageCode, t: TFunction): string {
   if (letters === getVowels(language)) {
@@ -67,7 +74,7 @@ export function describeFilter(filter: WordFilter, language: LanguageCode, t: TF
     case 'endsWith':
     case 'substring':
       return t(`${labels}.${filter.type}`, {
-        letters: filter.alternatives.join(ALTERNATIVE_SEPARATOR),
+        letters: describeAlternatives(filter.alternatives),
       });
     case 'contains':
     case 'excludes':

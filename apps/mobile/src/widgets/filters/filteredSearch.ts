@@ -33,6 +33,11 @@ export function getRackFormat(language: LanguageCode): RackFormat {
   };
 }
 
+/** The format of the puzzle tools, which count plain letters. */
+export function getLettersFormat(language: LanguageCode): RackFormat {
+  return { ...getRackFormat(language), joinsDigraphs: false };
+}
+
 /** The search of Word Finder and Ask. */
 export function runFilteredSearch(
   { lexicon, ruleSet, options }: SearchContext,

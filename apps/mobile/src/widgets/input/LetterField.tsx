@@ -12,8 +12,8 @@ import { MicButton } from '../voice/MicButton';
 import { LetterKeys } from './LetterKeys';
 
 interface LetterFieldProps extends Omit<TextFieldProps, 'actions' | 'content'> {
-  /** Adds the wildcard keys. */
-  isPattern?: boolean;
+  /** Decides how speech becomes text. `pattern` also adds the wildcard keys. */
+  field: 'letters' | 'pattern' | 'word';
   isInSheet?: boolean;
   notices?: readonly InputNotice[];
   /** Further chips after the keys. */
@@ -22,7 +22,7 @@ interface LetterFieldProps extends Omit<TextFieldProps, 'actions' | 'content'> {
 
 /** A text field for letters of the active dictionary, with its extra keys and voice entry. */
 export function LetterField({
-  isPattern = false,
+  field,
   isInSheet,
   notices = [],
   children,
@@ -31,6 +31,7 @@ export function LetterField({
   const { t } = useTranslation();
   const { language } = useDictionary();
   const { value, onChangeText } = fieldProps;
+  const isPattern = field === 'pattern';
   const hasKeys = isPattern || LANGUAGES[language].extraLetters.length > 0;
 
   function appendText(text: string): void {
@@ -43,7 +44,7 @@ export function LetterField({
         {...fieldProps}
         actions={
           <MicButton
-            field={isPattern ? 'pattern' : 'letters'}
+            field={field}
             language={language}
             isInSheet={isInSheet}
             onText={onChangeText}

@@ -26,7 +26,7 @@ export function Meaning({ word, language }: { word: string; language: LanguageCo
       {definition.partOfSpeech && (
         <Text color="textMuted">{`${t(`definitions.partsOfSpeech.${definition.partOfSpeech}`)}  `}</Text>
       )}
-      {`${gloss[0].toUpperCase()}${gloss.slice(1)}.`}
+      {`${gloss[0].toUpperCase()}${gloss.slice(1)}${gloss.endsWith('…') ? '' : '.'}`}
     </Text>
   );
 }

@@ -40,12 +40,13 @@ export const WordRow = memo(function WordRow({
   const definition = useDefinition(word, language);
   const gloss = definition ? formatGloss(definition, t) : undefined;
   const blankLetters = blankPositions.map((index) => word[index]).join(' ');
+  // Voice control needs the visible text in its visible order.
   const labelParts = [
     word,
-    t('common.points', { count: score }),
     badge,
-    blankLetters && t('results.blankFor', { letters: blankLetters }),
     gloss,
+    t('common.points', { count: score }),
+    blankLetters && t('results.blankFor', { letters: blankLetters }),
   ];
 
   return (

@@ -44,9 +44,9 @@ export function PlayList({ plays, selectedIndex, onSelect }: PlayListProps): Rea
         <ListRow
           aria-label={[
             play.word,
-            t('common.points', { count: play.score }),
             position,
             description,
+            t('common.points', { count: play.score }),
           ].join(', ')}
           aria-expanded={isSelected ? isExpanded : undefined}
           isHighlighted={isSelected}
