@@ -84,13 +84,16 @@ function scanEntries({ sortedEntries, options }, getResult, getRank) {
   return { words: results.slice(0, limit), isCapped: results.length > limit };
 }
 
-export function scanWords(setup, { rack = [], boardTiles = [], filters = [], order = 'score' }) {
+export function scanWords(
+  setup,
+  { rack = [], boardTiles = [], filters = [], order = 'score', joinsDigraphs = true },
+) {
   const { language, ruleSet } = setup;
   const getResult = ({ word }) => {
     if (!filters.every((filter) => matchesFilter(word, filter))) {
       return null;
     }
-    const tiles = splitIntoTiles(word, language);
+    const tiles = joinsDigraphs ? splitIntoTiles(word, language) : [...word];
     const assignment = assignTiles(tiles, rack, boardTiles, ruleSet);
     if (assignment === null) {
       return null;

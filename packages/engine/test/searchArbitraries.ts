@@ -135,8 +135,16 @@ export function arbitraryFilter(language) {
 }
 
 export function arbitraryQuery(language) {
-  const tiles = [...getTestLetters(language), ...LANGUAGES[language].digraphs];
+  return fc.oneof(
+    arbitraryTileQuery(language, { joinsDigraphs: true }),
+    arbitraryTileQuery(language, { joinsDigraphs: false }),
+  );
+}
+
+function arbitraryTileQuery(language, { joinsDigraphs }) {
+  const tiles = getTestLetters(language).concat(joinsDigraphs ? LANGUAGES[language].digraphs : []);
   return fc.record({
+    joinsDigraphs: fc.constant(joinsDigraphs),
     rack: fc.oneof(fc.constant([]), arbitraryRack(tiles)),
     boardTiles: fc.oneof(fc.constant([]), fc.array(fc.constantFrom(...tiles), { maxLength: 2 })),
     filters: fc.array(arbitraryFilter(language), { maxLength: 3 }),

@@ -1,5 +1,5 @@
 import { listEntries } from '@word-finder/engine/lexicon';
-import { getRuleSet, splitIntoTiles } from '@word-finder/engine/rules';
+import { getRuleSet } from '@word-finder/engine/rules';
 import { findWords } from '@word-finder/engine/search';
 import { parseRequest } from '@word-finder/server/parser';
 import { readJsonLines, type DatasetOptions, type Evaluation } from './dataset';
@@ -39,7 +39,7 @@ function createEvaluator(dictionaryId: string): (requestCase: RequestCase) => Re
     const { words } = findWords(
       lexicon,
       getRuleSet('classic', language),
-      { filters: response.filters, rack: splitIntoTiles(response.rack ?? '', language) },
+      { filters: response.filters, rack: [...(response.rack ?? '')], joinsDigraphs: false },
       { includesOffensive: true, limit: Infinity },
     );
     const pattern = regex === null ? null : new RegExp(regex);

@@ -87,18 +87,21 @@ export function createAutomaton(criteria: Criteria, symbols: readonly Tile[]): A
 
 function createState(id: number, constraintNode: ConstraintNode, remainingLengths: number): State {
   const { constraint, derivatives } = constraintNode;
-  const { requiredLetters, alternativeLetters, lastLetters } = constraint;
+  const { requiredLetters, alternativeLetters, lastLetters, letterCount } = constraint;
   const isAccepting = constraint.isAccepting && (remainingLengths & 1) !== 0;
   return {
     id,
     isAccepting,
     lengths: constraint.lengths & remainingLengths,
     hasLetterRequirements:
-      (requiredLetters | alternativeLetters) !== 0 || lastLetters !== ALL_SYMBOLS_MASK,
+      (requiredLetters | alternativeLetters) !== 0 ||
+      lastLetters !== ALL_SYMBOLS_MASK ||
+      letterCount !== null,
     transitions: new Array(derivatives.length),
     requiredLetters,
     alternativeLetters,
     lastLetters: isAccepting ? lastLetters | WORD_END_BIT : lastLetters,
+    letterCount,
     constraintNode,
     remainingLengths,
   };

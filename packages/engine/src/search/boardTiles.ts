@@ -1,21 +1,19 @@
-import { LANGUAGES, type LanguageCode } from '../rules/languages';
+import type { LanguageCode } from '../rules/languages';
 import { splitIntoTiles, type Tile } from '../rules/tiles';
 import type { Criteria } from './criteria';
 import { getLengthsFrom } from './lengthMask';
 import { requireLetters } from './letterConstraints';
+import { getDigraphTiles, type WordQuery } from './wordQuery';
 
 /** Requires all of `boardTiles` and at least one more letter. */
-export function getBoardCriteria(
-  boardTiles: readonly Tile[],
-  language: LanguageCode,
-): Partial<Criteria> {
-  const letters = boardTiles.join('');
+export function getBoardCriteria(query: WordQuery, language: LanguageCode): Partial<Criteria> {
+  const letters = query.boardTiles?.join('') ?? '';
   // The constraint counts letters, so it accepts the C of a CH for a C tile.
-  const needsTileCheck = letters !== '' && LANGUAGES[language].digraphs.length > 0;
+  const needsTileCheck = letters !== '' && getDigraphTiles(query, language).length > 0;
   return {
     lengths: getLengthsFrom(letters.length + 1),
     constraint: requireLetters(letters, language),
-    predicates: needsTileCheck ? [(word) => findBoardMask(word, boardTiles, language) !== 0] : [],
+    predicates: needsTileCheck ? [(word) => findBoardMask(word, query, language) !== 0] : [],
   };
 }
 
@@ -23,14 +21,10 @@ export function getBoardCriteria(
  * Returns a mask of the letter indexes of the first occurrences of `boardTiles` in `word`, or 0 if
  * `word` lacks one. Blanks take the last occurrences, so the two never overlap.
  */
-export function findBoardMask(
-  word: string,
-  boardTiles: readonly Tile[],
-  language: LanguageCode,
-): number {
-  const tilesByLetterIndex = indexTiles(word, language);
+export function findBoardMask(word: string, query: WordQuery, language: LanguageCode): number {
+  const tilesByLetterIndex = indexTiles(word, query, language);
   let mask = 0;
-  for (const tile of boardTiles) {
+  for (const tile of query.boardTiles ?? []) {
     let index = tilesByLetterIndex.indexOf(tile);
     while (index !== -1 && mask & (1 << index)) {
       index = tilesByLetterIndex.indexOf(tile, index + 1);
@@ -44,8 +38,8 @@ export function findBoardMask(
 }
 
 /** Returns the tile that starts at each letter index. Without a digraph, that is `word` itself. */
-function indexTiles(word: string, language: LanguageCode): string | Tile[] {
-  if (!LANGUAGES[language].digraphs.some((digraph) => word.includes(digraph))) {
+function indexTiles(word: string, query: WordQuery, language: LanguageCode): string | Tile[] {
+  if (!getDigraphTiles(query, language).some((digraph) => word.includes(digraph))) {
     return word;
   }
   return splitIntoTiles(word, language).flatMap((tile) => (tile.length === 2 ? [tile, ''] : tile));

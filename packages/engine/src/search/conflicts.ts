@@ -4,9 +4,9 @@ import { MIN_WORD_LENGTH } from '../rules/tiles';
 import { createAutomaton, type State } from './automaton';
 import { getBoardCriteria } from './boardTiles';
 import { combineCriteria, compileFilters, type Criteria } from './criteria';
-import { getMaxWordLength, type WordQuery } from './findWords';
 import { getLengthsFrom, getLengthsUpTo } from './lengthMask';
 import type { WordFilter } from './wordFilter';
+import { getDigraphTiles, getMaxWordLength, type WordQuery } from './wordQuery';
 
 /**
  * - `excludedLetter`: `letters` are both required, by a filter or the board, and excluded.
@@ -104,13 +104,10 @@ function checkExcludedLetters(
   return letters === '' ? null : { code: 'excludedLetter', letters };
 }
 
-function compileQuery(
-  { filters = [], boardTiles = [] }: WordQuery,
-  language: LanguageCode,
-): Criteria {
+function compileQuery(query: WordQuery, language: LanguageCode): Criteria {
   const criteria = combineCriteria([
-    compileFilters(filters, language),
-    getBoardCriteria(boardTiles, language),
+    compileFilters(query.filters ?? [], language),
+    getBoardCriteria(query, language),
     { lengths: getLengthsFrom(MIN_WORD_LENGTH) },
   ]);
   return { ...criteria, lengths: criteria.lengths & criteria.constraint.lengths };
@@ -125,23 +122,20 @@ function checkRackLength(query: WordQuery, language: LanguageCode): ConflictCaus
   return compileQuery(query, language).lengths & rackLengths ? null : { code: 'rackTooShort' };
 }
 
-function checkRackLetters(
-  { rack = [], boardTiles = [], filters = [] }: WordQuery,
-  language: LanguageCode,
-): ConflictCause | null {
+function checkRackLetters(query: WordQuery, language: LanguageCode): ConflictCause | null {
+  const { rack = [], boardTiles = [], filters = [] } = query;
   if (rack.length === 0) {
     return null;
   }
-  const { letters: alphabet, digraphs } = LANGUAGES[language];
   const availableText = rack.concat(boardTiles).join('');
   const requiredTexts = filters.map(getRequiredText);
-  const letters = alphabet
+  const letters = LANGUAGES[language].letters
     .map((letter) => {
       const requiredCount = Math.max(...requiredTexts.map((text) => countLetter(text, letter)));
       return letter.repeat(Math.max(requiredCount - countLetter(availableText, letter), 0));
     })
     .join('');
-  const lettersPerBlank = digraphs.length > 0 ? 2 : 1;
+  const lettersPerBlank = getDigraphTiles(query, language).length > 0 ? 2 : 1;
   return letters.length > countBlanks(rack) * lettersPerBlank
     ? { code: 'missingTiles', letters }
     : null;

@@ -13,6 +13,8 @@ export interface SuffixRequirements {
   alternativeLetters: number;
   /** The suffix is empty or ends with one of these letters. */
   lastLetters: number;
+  /** `counts` has the bit for the suffix's total occurrences of `letters`. */
+  letterCount: { letters: number; counts: number } | null;
 }
 
 /**
@@ -42,6 +44,7 @@ export function createConstraint(definition: ConstraintDefinition): Constraint {
     requiredLetters: definition.requiredLetters ?? 0,
     alternativeLetters: definition.alternativeLetters ?? 0,
     lastLetters: definition.lastLetters ?? ALL_SYMBOLS_MASK,
+    letterCount: definition.letterCount ?? null,
   };
 }
 
@@ -88,6 +91,7 @@ export function intersectConstraints(left: Constraint, right: Constraint): Const
     requiredLetters: left.requiredLetters | right.requiredLetters,
     alternativeLetters: left.alternativeLetters || right.alternativeLetters,
     lastLetters: left.lastLetters & right.lastLetters,
+    letterCount: left.letterCount ?? right.letterCount,
   });
 }
 

@@ -1,7 +1,8 @@
 import type { Lexicon } from '../lexicon/lexicon';
 import type { RuleSet } from '../rules/ruleSets';
 import type { SearchOptions } from './findMatches';
-import { findWords, type WordQuery } from './findWords';
+import { findWords } from './findWords';
+import type { WordQuery } from './wordQuery';
 
 export interface FilterToDrop {
   filterIndex: number;

@@ -63,6 +63,12 @@ test.each([
   expect(listScores(['CARRO', 'COCHE'], { rack: rack.split(' ') }, 'es')).toEqual(expected);
 });
 
+test('forms a digraph from single letters if joinsDigraphs is false', () => {
+  expect(listScores(['COCHE'], { rack: [...'COCHE'], joinsDigraphs: false }, 'es')).toEqual([
+    'COCHE 12',
+  ]);
+});
+
 test('marks both letters of a digraph that a blank supplies', () => {
   const { words } = searchEntries(['COCHE'], { rack: [...'COE#'] }, 'es');
 

@@ -1,32 +1,19 @@
 import { createLexicon } from '../lexicon/buildLexicon';
 import type { Lexicon } from '../lexicon/lexicon';
-import { LANGUAGES, type LanguageCode } from '../rules/languages';
-import { countBlanks } from '../rules/rackInput';
 import { RACK_SIZE, type RuleSet } from '../rules/ruleSets';
-import type { Tile } from '../rules/tiles';
 import { findBoardMask, getBoardCriteria } from './boardTiles';
 import { combineCriteria, compileFilters } from './criteria';
 import { narrowToFinalDoubleLetter } from './finalDoubleLetter';
 import { findMatches, type SearchOptions } from './findMatches';
 import { getLengthsUpTo } from './lengthMask';
 import { listPalindromes } from './palindromes';
-import type { WordOrder } from './ranking';
 import { getSearchIndex, type SearchIndex } from './searchIndex';
 import type { TileSupply } from './traverseRackWords';
-import type { WordFilter, WordShape } from './wordFilter';
+import type { WordShape } from './wordFilter';
+import { getMaxWordLength, type WordQuery } from './wordQuery';
 import { createSearchResult, type SearchResult } from './wordResult';
 
-export interface WordQuery {
-  /** If it is empty or absent, a word may use any letters. */
-  rack?: readonly Tile[];
-  /** Tiles to play through. A word uses all of them, at any positions, and at least one more. */
-  boardTiles?: readonly Tile[];
-  filters?: readonly WordFilter[];
-  /** Defaults to `score`. */
-  order?: WordOrder;
-}
-
-/** The Word Finder search. A digraph is one tile, and two single tiles never replace it. */
+/** The search of Word Finder and Ask. */
 export function findWords(
   lexicon: Lexicon,
   ruleSet: RuleSet,
@@ -34,34 +21,22 @@ export function findWords(
   options?: SearchOptions,
 ): SearchResult {
   const { language } = lexicon;
-  const { boardTiles = [], filters = [], order = 'score' } = query;
+  const { boardTiles = [], filters = [], order = 'score', joinsDigraphs = true } = query;
   const { searchedLexicon, index } = narrowSearchSpace(lexicon, ruleSet, query);
   const request = {
     criteria: combineCriteria([
       compileFilters(filters, language),
-      getBoardCriteria(boardTiles, language),
+      getBoardCriteria(query, language),
       { lengths: getLengthsUpTo(getMaxWordLength(query, language)) },
     ]),
     order,
-    joinsDigraphs: true,
+    joinsDigraphs,
     supply: getTileSupply(lexicon, ruleSet, query),
   };
   return createSearchResult(
     findMatches(searchedLexicon, index, request, options),
-    boardTiles.length > 0 ? (word) => findBoardMask(word, boardTiles, language) : undefined,
+    boardTiles.length > 0 ? (word) => findBoardMask(word, query, language) : undefined,
   );
-}
-
-/** Returns the most letters that the tiles of `query` can spell. A blank can be a digraph. */
-export function getMaxWordLength(
-  { rack = [], boardTiles = [] }: WordQuery,
-  language: LanguageCode,
-): number {
-  if (rack.length === 0) {
-    return Infinity;
-  }
-  const letterCount = rack.concat(boardTiles).join('').length;
-  return LANGUAGES[language].digraphs.length > 0 ? letterCount + countBlanks(rack) : letterCount;
 }
 
 function hasShapeFilter(

@@ -3,7 +3,7 @@ export { findConflict, type Conflict, type ConflictCode } from './conflicts';
 export { findCrosswordWords, type CrosswordQuery } from './crossword';
 export { findFilterToDrop, type FilterToDrop } from './findFilterToDrop';
 export { MAX_RESULT_COUNT, type SearchOptions } from './findMatches';
-export { findWords, type WordQuery } from './findWords';
+export { findWords } from './findWords';
 export {
   findHoneycombWords,
   findPangramWords,
@@ -24,5 +24,6 @@ export {
   type WordProblem,
 } from './searchInput';
 export type { WordFilter, WordShape } from './wordFilter';
+export type { WordQuery } from './wordQuery';
 export { getWordRelations, type WordRelations } from './wordRelations';
 export type { SearchResult, WordResult } from './wordResult';

@@ -3,7 +3,7 @@ import { getLetterMask, hasOneLetter, NO_SYMBOL } from '../lexicon/symbols';
 import { LANGUAGES, type LanguageCode } from '../rules/languages';
 import { MAX_WORD_LENGTH } from '../rules/tiles';
 import { ACCEPT_ALL, createConstraint, REJECT_ALL, type Constraint } from './constraint';
-import { getLengthsFrom } from './lengthMask';
+import { getLengthsFrom, getLengthsUpTo } from './lengthMask';
 import { requirePattern } from './patternConstraint';
 
 /** Requires each letter of `letters` at least as often as it occurs there. */
@@ -44,6 +44,10 @@ export function requireCount(letterMask: number, minCount: number, maxCount: num
     requiredLetters: minCount > 0 && hasOneLetter(letterMask) ? letterMask : 0,
     alternativeLetters: minCount > 0 ? letterMask : 0,
     lastLetters: maxCount === 0 ? ALL_SYMBOLS_MASK & ~letterMask : ALL_SYMBOLS_MASK,
+    letterCount: {
+      letters: letterMask,
+      counts: getLengthsFrom(minCount) & getLengthsUpTo(maxCount),
+    },
   });
   return constraint;
 }

@@ -3,6 +3,7 @@ import { getLetterMask, SYMBOL_BIT_COUNT, SYMBOL_MASK } from '../lexicon/symbols
 import { NO_WORD, RAREST_TIER, TIER_MASK } from '../lexicon/wordInfo';
 import { getRuleSet, type RuleSet } from '../rules/ruleSets';
 import { getMaxLength } from './lengthMask';
+import { getSuffixCounts } from './suffixCounts';
 
 /** What a search knows about the suffixes of each node, beyond the masks in `Lexicon`. */
 export interface SearchIndex {
@@ -48,7 +49,10 @@ function createSearchIndex(lexicon: Lexicon, ruleSet: RuleSet): SearchIndex {
   const symbolValues = symbols.map((tile) => ruleSet.tileValues[tile] ?? 0);
   const symbolLengths = symbols.map((tile) => tile.length);
   const symbolLastLetters = symbols.map((tile) => getLetterMask(tile.slice(-1), language));
-  const letterLengths = getLetterLengths(lexicon, symbolLengths);
+  const letterLengths =
+    lexicon.letterRoot === lexicon.tileRoot
+      ? lexicon.suffixLengths
+      : getSuffixCounts(lexicon, ALL_SYMBOLS_MASK);
   const lastLetters = new Int32Array(nodeCount);
   const maxScores = new Uint8Array(nodeCount);
   const maxLengths = new Uint8Array(nodeCount);
@@ -94,23 +98,4 @@ function createSearchIndex(lexicon: Lexicon, ruleSet: RuleSet): SearchIndex {
     memoStateIds: new Int32Array(memoLength),
     memoBounds: new Int16Array(memoLength),
   };
-}
-
-function getLetterLengths(lexicon: Lexicon, symbolLengths: number[]): Uint16Array {
-  const { firstEdges, edges, suffixLengths } = lexicon;
-  if (lexicon.letterRoot === lexicon.tileRoot) {
-    return suffixLengths;
-  }
-  const nodeCount = suffixLengths.length;
-  const letterLengths = new Uint16Array(nodeCount);
-  let edgeIndex = 0;
-  for (let node = 0; node < nodeCount; node++) {
-    let lengths = suffixLengths[node] & 1;
-    for (const endEdge = firstEdges[node + 1]; edgeIndex < endEdge; edgeIndex++) {
-      const edge = edges[edgeIndex];
-      lengths |= letterLengths[edge >> SYMBOL_BIT_COUNT] << symbolLengths[edge & SYMBOL_MASK];
-    }
-    letterLengths[node] = lengths;
-  }
-  return letterLengths;
 }

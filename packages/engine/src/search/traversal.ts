@@ -2,6 +2,7 @@ import type { Lexicon } from '../lexicon/lexicon';
 import type { Automaton, State } from './automaton';
 import type { Ranking } from './ranking';
 import type { SearchIndex } from './searchIndex';
+import { getSuffixCounts } from './suffixCounts';
 import type { TopMatches } from './topMatches';
 
 /**
@@ -23,9 +24,13 @@ export interface Traversal {
 /** Returns `false` if no suffix of `node` that uses only `usableLetters` satisfies `state`. */
 type SuffixCheck = (node: number, state: State, usableLetters: number) => boolean;
 
-export function createSuffixCheck({ lexicon, index }: Traversal): SuffixCheck {
+export function createSuffixCheck({ lexicon, index, automaton }: Traversal): SuffixCheck {
   const { suffixLetters } = lexicon;
   const { letterLengths, lastLetters } = index;
+  const { letterCount } = automaton.startState;
+  // Counting costs a pass over the lexicon. Letters that may not occur at all prune without it.
+  const countedLetters = letterCount !== null && letterCount.counts > 1 ? letterCount.letters : 0;
+  const suffixCounts = countedLetters === 0 ? null : getSuffixCounts(lexicon, countedLetters);
 
   return (node, state, usableLetters) => {
     if (state.hasLetterRequirements) {
@@ -33,7 +38,10 @@ export function createSuffixCheck({ lexicon, index }: Traversal): SuffixCheck {
       if (
         (letters & state.requiredLetters) !== state.requiredLetters ||
         (state.alternativeLetters !== 0 && !(letters & state.alternativeLetters)) ||
-        !(lastLetters[node] & state.lastLetters)
+        !(lastLetters[node] & state.lastLetters) ||
+        (suffixCounts !== null &&
+          state.letterCount?.letters === countedLetters &&
+          !(suffixCounts[node] & state.letterCount.counts))
       ) {
         return false;
       }
