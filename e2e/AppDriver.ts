@@ -1,6 +1,7 @@
 import { expect, test as base, type Locator, type Page } from '@playwright/test';
 
 import type { Controls } from '../apps/mobile/dev/preview/controls';
+import { de } from '../apps/mobile/src/i18n/locales/de';
 import { en } from '../apps/mobile/src/i18n/locales/en';
 
 /** LokiJS writes to IndexedDB on a timer, where the phone's SQLite commits at once. */
@@ -126,10 +127,10 @@ export class AppDriver {
 
 /** Provides `app`: a fresh install, opened at Home. */
 export const test = base.extend<{ app: AppDriver }>({
-  app: async ({ page }, runTest) => {
+  app: async ({ page, locale }, runTest) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
-    const app = new AppDriver(page);
+    const app = new AppDriver(page, locale === 'de-DE' ? de : en);
     await app.launchApp();
     await runTest(app);
     expect(pageErrors).toEqual([]);

@@ -3,7 +3,8 @@ import 'intl-pluralrules';
 import type { LanguageCode } from '@word-finder/engine/rules';
 import { createInstance, type i18n } from 'i18next';
 
-import { en } from './locales/en';
+import type { en } from './locales/en';
+import { TRANSLATIONS } from './translations';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -15,7 +16,7 @@ export function createI18n(language: LanguageCode): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
-    resources: { [language]: { translation: en } },
+    resources: { [language]: { translation: TRANSLATIONS[language] } },
     initAsync: false,
     // React Native renders text literally, so HTML escaping would be visible.
     interpolation: { escapeValue: false },

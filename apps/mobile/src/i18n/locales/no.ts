@@ -1,4 +1,4 @@
-import type { Translation } from '../translation';
+import type { Translation } from '../translationType';
 
 export const no: Translation = {
   common: {
