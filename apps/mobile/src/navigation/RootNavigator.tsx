@@ -29,10 +29,11 @@ import { useTheme } from '../ui/theme/ThemeProvider';
 import { DictionaryChip } from '../widgets/DictionaryChip';
 import type { RouteParams } from './routes';
 import {
+  BOARD_SCREEN_OPTIONS,
   DARK_SCREEN_OPTIONS,
+  getScreenOptions,
   MODAL_OPTIONS,
   renderScreenLayout,
-  SCREEN_OPTIONS,
   useNavigationTheme,
 } from './screenChrome';
 
@@ -45,7 +46,7 @@ const Stack = createNativeStackNavigator<RouteParams>();
 
 export function RootNavigator({ initialState }: RootNavigatorProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { device, sheetPresentation } = useServices();
   const navigationTheme = useNavigationTheme();
 
@@ -55,7 +56,7 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactNode {
       initialState={initialState}
       onReady={device.hideSplashScreen}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
+      <Stack.Navigator screenOptions={getScreenOptions(isDark)} screenLayout={renderScreenLayout}>
         <Stack.Screen
           name="home"
           component={HomeScreen}
@@ -113,12 +114,12 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactNode {
         <Stack.Screen
           name="scan"
           component={ScanScreen}
-          options={{ title: t('tools.boardCoach.name') }}
+          options={{ ...BOARD_SCREEN_OPTIONS, title: t('tools.boardCoach.name') }}
         />
         <Stack.Screen
           name="boardEditor"
           component={BoardEditorScreen}
-          options={{ title: t('editor.title') }}
+          options={{ ...BOARD_SCREEN_OPTIONS, title: t('editor.title') }}
         />
         <Stack.Screen name="plays" component={PlaysScreen} options={{ title: t('plays.title') }} />
         <Stack.Screen name="games" component={GamesScreen} options={{ title: t('games.title') }} />

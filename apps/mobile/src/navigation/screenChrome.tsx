@@ -26,7 +26,7 @@ function BackButton({ isModal = false }: { isModal?: boolean }): ReactNode {
   );
 }
 
-export const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerShadowVisible: false,
   headerTitleStyle: {
     fontFamily: TEXT_VARIANTS.title.fontFamily,
@@ -34,6 +34,19 @@ export const SCREEN_OPTIONS: NativeStackNavigationOptions = {
     fontWeight: 'normal',
   },
   headerLeft: () => <BackButton />,
+  // From iOS 26, a glass capsule would surround header items that draw their own background.
+  headerLeftBackgroundVisible: false,
+  headerRightBackgroundVisible: false,
+};
+
+/** On iOS the focused screen controls the status bar, and the `StatusBar` component has no effect. */
+export function getScreenOptions(isDark: boolean): NativeStackNavigationOptions {
+  return { ...SCREEN_OPTIONS, statusBarStyle: isDark ? 'light' : 'dark' };
+}
+
+/** From iOS 26, a back swipe can start anywhere, which conflicts with panning a zoomed board. */
+export const BOARD_SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  fullScreenGestureEnabled: false,
 };
 
 export const MODAL_OPTIONS: NativeStackNavigationOptions = {
@@ -42,6 +55,7 @@ export const MODAL_OPTIONS: NativeStackNavigationOptions = {
 };
 
 export const DARK_SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  statusBarStyle: 'light',
   headerStyle: { backgroundColor: DARK_COLORS.background },
   headerTintColor: DARK_COLORS.text,
   headerLeft: () => (
