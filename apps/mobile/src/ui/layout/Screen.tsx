@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../theme/createStyles';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
+import { useBottomSpacing } from './useBottomSpacing';
 
 interface ScreenProps {
   /** Without a navigation header, the screen applies the top inset itself. */
@@ -18,6 +19,7 @@ interface ScreenProps {
 export function Screen({ hasHeader = true, footer, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { bottomPadding, keyboardOverlap } = useBottomSpacing();
   const insetStyle = {
     paddingTop: hasHeader ? 0 : insets.top,
     paddingLeft: insets.left,
@@ -25,14 +27,15 @@ export function Screen({ hasHeader = true, footer, children }: ScreenProps): Rea
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={[styles.screen, insetStyle]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      keyboardVerticalOffset={-keyboardOverlap}
+      style={[styles.screen, insetStyle]}
+    >
       <View style={styles.column}>
         {children}
-        {footer && (
-          <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
-            {footer}
-          </View>
-        )}
+        {footer && <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );

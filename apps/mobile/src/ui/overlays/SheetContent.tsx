@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomSpacing } from '../layout/useBottomSpacing';
 import { SPACING } from '../theme/tokens';
 
 const MAX_WINDOW_FRACTION = 0.85;
@@ -9,7 +9,7 @@ const MAX_WINDOW_FRACTION = 0.85;
 /** The padded body of a sheet. It takes its content's height, and scrolls beyond a limit. */
 export function SheetContent({ children }: { children: ReactNode }): ReactNode {
   const { height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
+  const { bottomPadding } = useBottomSpacing();
 
   return (
     <ScrollView
@@ -17,10 +17,7 @@ export function SheetContent({ children }: { children: ReactNode }): ReactNode {
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       style={{ flexGrow: 0, maxHeight: height * MAX_WINDOW_FRACTION }}
-      contentContainerStyle={[
-        styles.content,
-        { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
-      ]}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
     >
       {children}
     </ScrollView>

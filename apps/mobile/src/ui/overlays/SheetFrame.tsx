@@ -12,6 +12,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useBottomSpacing } from '../layout/useBottomSpacing';
 import { createStyles } from '../theme/createStyles';
 import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, MOTION_DURATION_MS, RADII } from '../theme/tokens';
 
@@ -28,6 +29,7 @@ export function SheetFrame({ onClose, children }: SheetFrameProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { keyboardOverlap } = useBottomSpacing();
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
   const dragGesture = usePanGesture({
@@ -44,7 +46,11 @@ export function SheetFrame({ onClose, children }: SheetFrameProps): ReactNode {
   });
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-keyboardOverlap}
+      style={styles.scrim}
+    >
       <Pressable
         role="button"
         aria-label={t('common.close')}

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TextButton } from '../controls/TextButton';
 import { useAnnouncement } from '../feedback/useAnnouncement';
+import { useBottomSpacing } from '../layout/useBottomSpacing';
 import { Text } from '../Text';
 import { createStyles } from '../theme/createStyles';
 import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADII, SPACING } from '../theme/tokens';
@@ -12,10 +13,10 @@ import { useShowToast, useVisibleToast } from './ToastProvider';
 
 const TOAST_ENTERING = FadeInDown.duration(MOTION_DURATION_MS);
 
-/** Draws the visible toast, if any, over the bottom of its parent. */
+/** Draws the visible toast, if any, over the bottom of its parent or above the keyboard. */
 export function Toast(): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { bottomPadding, keyboardOverlap } = useBottomSpacing();
   const toast = useVisibleToast();
   const showToast = useShowToast();
   useAnnouncement(toast?.message ?? null);
@@ -30,7 +31,11 @@ export function Toast(): ReactNode {
   }
 
   return (
-    <View style={[styles.overlay, { bottom: Math.max(insets.bottom, SPACING.lg) }]}>
+    <KeyboardStickyView
+      offset={{ opened: keyboardOverlap }}
+      pointerEvents="box-none"
+      style={[styles.overlay, { bottom: bottomPadding }]}
+    >
       <Animated.View entering={TOAST_ENTERING} style={styles.toast}>
         <View style={styles.message}>
           <Text color="background">{toast.message}</Text>
@@ -39,7 +44,7 @@ export function Toast(): ReactNode {
           <TextButton label={toast.action.label} color="background" onPress={runAction} />
         )}
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
@@ -49,7 +54,6 @@ const useStyles = createStyles((colors) => ({
     left: SPACING.lg,
     right: SPACING.lg,
     alignItems: 'center',
-    pointerEvents: 'box-none',
   },
   toast: {
     flexDirection: 'row',
