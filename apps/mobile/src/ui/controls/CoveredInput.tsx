@@ -1,12 +1,13 @@
-import type { ReactNode, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputInstance } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
+import { focusInput } from './focusInput';
 import { LETTER_INPUT_PROPS } from './inputProps';
 
 interface CoveredInputProps {
-  ref?: Ref<TextInputInstance>;
+  ref?: Ref<Pick<TextInputInstance, 'focus'>>;
   label: string;
   value: string;
   /** The color of the surface behind the input. */
@@ -20,6 +21,7 @@ interface CoveredInputProps {
 
 /** A real text input that receives the typing, under a custom drawing of its letters. */
 export function CoveredInput({
+  ref,
   label,
   coverColor,
   onFocusChange,
@@ -27,12 +29,22 @@ export function CoveredInput({
   ...inputProps
 }: CoveredInputProps): ReactNode {
   const { colors, isDark } = useTheme();
+  const inputRef = useRef<TextInputInstance>(null);
+
+  useImperativeHandle(ref, () => ({
+    focus() {
+      if (inputRef.current !== null) {
+        focusInput(inputRef.current);
+      }
+    },
+  }));
 
   return (
     <View>
       <TextInput
         {...LETTER_INPUT_PROPS}
         {...inputProps}
+        ref={inputRef}
         aria-label={label}
         caretHidden
         keyboardAppearance={isDark ? 'dark' : 'light'}
