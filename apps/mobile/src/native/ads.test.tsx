@@ -102,6 +102,12 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
   });
 });
 
+test('limits the banner to the content column in a wider window', async () => {
+  await render(<AdBanner isPersonalized={false} />);
+
+  expect(BannerAd.mock.lastCall[0].width).toBe(600);
+});
+
 test.each([
   ['ios', 1],
   ['android', 0],
