@@ -4,6 +4,7 @@ import { findSegments, type Segment } from './grammar/segments';
 import { isWordSearch } from './isWordSearch';
 import { splitCompound } from './lattice/compounds';
 import { buildLattice, type Lattice } from './lattice/lattice';
+import { replaceNumberHomophones } from './lattice/numberHomophones';
 import { hasReading } from './lattice/reading';
 import { tokenizeText, type Token } from './lattice/tokenize';
 import { resolveSearch } from './resolution/resolveSearch';
@@ -67,8 +68,11 @@ export function parseRequest(text: string, language: LanguageCode): ParseRespons
     typedTokens.map(({ key }) => key),
     language,
   );
-  const tokens = typedTokens.flatMap((token) => splitCompound(token, vocabulary));
-  const lattice = buildLattice({ tokens, vocabulary, language });
+  const tokens = replaceNumberHomophones(typedTokens, vocabulary).flatMap((token) =>
+    splitCompound(token, vocabulary),
+  );
+  const hasLowercaseWord = tokens.some((token) => /^\p{Ll}/u.test(token.text));
+  const lattice = buildLattice({ tokens, hasLowercaseWord, vocabulary, language });
   const segments = findSegments(lattice);
   return segments && buildResponse(tokens, lattice, segments);
 }

@@ -1,6 +1,6 @@
 import type { Terminal } from '../lattice/reading';
 import { addMatch, type Match } from './match';
-import { createRule, getTerminalRule, type Rule } from './rule';
+import { createRule, getTerminalRule, requireOneOf, type Rule } from './rule';
 import { createSequenceRule, type Step } from './sequenceRule';
 
 type Operand = Terminal | Rule<unknown>;
@@ -50,18 +50,15 @@ export function oneOf<Operands extends Operand[]>(
   if (rules.length === 1) {
     return rules[0];
   }
-  return createRule(
-    rules.flatMap((rule) => rule.firstTerminals),
-    (chart, start) => {
-      const matches: Match<ValueOf<Operands[number]>>[] = [];
-      for (const rule of rules) {
-        for (const match of chart.matchRule(rule, start)) {
-          addMatch(matches, match);
-        }
+  return createRule(requireOneOf(...rules), (chart, start) => {
+    const matches: Match<ValueOf<Operands[number]>>[] = [];
+    for (const rule of rules) {
+      for (const match of chart.matchRule(rule, start)) {
+        addMatch(matches, match);
       }
-      return matches;
-    },
-  );
+    }
+    return matches;
+  });
 }
 
 export function optional<Operands extends Operand[]>(
@@ -81,7 +78,7 @@ export function map<Source extends Operand, Value>(
   convertValue: (value: ValueOf<Source>) => Value | null,
 ): Rule<Value> {
   const rule = toRule(operand);
-  return createRule(rule.firstTerminals, (chart, start) => {
+  return createRule(requireOneOf(rule), (chart, start) => {
     const matches: Match<Value>[] = [];
     for (const { end, cost, value } of chart.matchRule(rule, start)) {
       const convertedValue = convertValue(value);
@@ -99,28 +96,37 @@ export function penalize<Source extends Operand>(
   penalty: number | ((value: ValueOf<Source>) => number),
 ): Rule<ValueOf<Source>> {
   const rule = toRule(operand);
-  return createRule(rule.firstTerminals, (chart, start) => {
-    const matches: Match<ValueOf<Source>>[] = [];
-    for (const { end, cost, value } of chart.matchRule(rule, start)) {
-      const extraCost = typeof penalty === 'number' ? penalty : penalty(value);
-      matches.push({ end, cost: cost + extraCost, value });
-    }
-    return matches;
-  });
+  return createRule(requireOneOf(rule), (chart, start) =>
+    chart.matchRule(rule, start).map(({ end, cost, value }) => ({
+      end,
+      cost: cost + (typeof penalty === 'number' ? penalty : penalty(value)),
+      value,
+    })),
+  );
 }
 
-/** Matches `operand` one or more times. */
-export function repeat<Source extends Operand>(operand: Source): Rule<ValueOf<Source>[]> {
-  const rule = toRule(operand);
-  const repetition: Rule<ValueOf<Source>[]> = createRule(rule.firstTerminals, (chart, start) => {
-    const matches: Match<ValueOf<Source>[]>[] = [];
+/** Matches `rule` one or more times, and combines the values from right to left. */
+export function fold<Value>(
+  rule: Rule<Value>,
+  combineValues: (head: Value, tail: Value) => Value,
+): Rule<Value> {
+  const repetition: Rule<Value> = createRule(requireOneOf(rule), (chart, start) => {
+    const matches: Match<Value>[] = [];
     for (const head of chart.matchRule(rule, start)) {
-      addMatch(matches, { end: head.end, cost: head.cost, value: [head.value] });
+      addMatch(matches, head);
       for (const { end, cost, value } of chart.matchRule(repetition, head.end)) {
-        addMatch(matches, { end, cost: head.cost + cost, value: [head.value, ...value] });
+        addMatch(matches, { end, cost: head.cost + cost, value: combineValues(head.value, value) });
       }
     }
     return matches;
   });
   return repetition;
+}
+
+/** Matches `rule` one or more times. The value lists the values of the matches. */
+export function repeat<Value>(rule: Rule<Value>): Rule<Value[]> {
+  return fold(
+    map(rule, (value) => [value as Value]),
+    (head, tail) => [...head, ...tail],
+  );
 }

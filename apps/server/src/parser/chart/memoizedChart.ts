@@ -1,7 +1,7 @@
 import { COSTS } from '../costs';
 import type { Lattice } from '../lattice/lattice';
 import { addMatch, type Match } from './match';
-import { getRuleCount, getTerminalEntries, type Chart, type Rule } from './rule';
+import { getRules, getTerminalEntries, type Chart, type Rule } from './rule';
 import { canFollowSkip, findSkips, type Skip } from './skipFiller';
 
 /** By rule id: the matches, `null` if not evaluated yet, or `undefined` if the rule cannot start. */
@@ -11,22 +11,29 @@ const NO_MATCHES: readonly never[] = [];
 
 /** A rule keeps this many matches for each start, which makes parsing linear. */
 const BEAM_WIDTH = 4;
-/** Bounds the time of a parse. A typical request takes under a tenth of these steps. */
-const MAX_STEP_COUNT = 12_000;
+/** Bounds the time of a parse. A typical request takes 400 steps, and a full-length one 4,000. */
+const MAX_STEP_COUNT = 8000;
 
+/** Returns, by rule id, the token index after which a required terminal of the rule is missing. */
 function findLastStarts(lattice: Lattice): Int16Array {
   const terminalEntries = getTerminalEntries();
-  const lastStarts = new Int16Array(getRuleCount()).fill(-1);
-  for (let start = lattice.length - 1; start >= 0; start -= 1) {
-    for (const { type } of lattice[start]) {
+  const lastStarts = new Int16Array(getRules().length).fill(-1);
+  for (const [start, readings] of lattice.entries()) {
+    for (const { type } of readings) {
       const entry = terminalEntries.get(type);
-      if (entry && lastStarts[entry.rule.id] === -1) {
+      if (entry) {
         lastStarts[entry.rule.id] = start;
-        for (const ruleId of entry.startedRuleIds) {
-          lastStarts[ruleId] = Math.max(lastStarts[ruleId], start);
-        }
       }
     }
+  }
+  for (const { id, operandIds, requiresAllOperands } of getRules()) {
+    let lastStart = requiresAllOperands ? lattice.length : lastStarts[id];
+    for (const operandId of operandIds) {
+      lastStart = requiresAllOperands
+        ? Math.min(lastStart, lastStarts[operandId])
+        : Math.max(lastStart, lastStarts[operandId]);
+    }
+    lastStarts[id] = lastStart;
   }
   return lastStarts;
 }
@@ -34,7 +41,7 @@ function findLastStarts(lattice: Lattice): Int16Array {
 /** Enters the readings after each of `skips` as matches of their terminals. */
 function createColumn(lattice: Lattice, skips: Skip[]): Column {
   const terminalEntries = getTerminalEntries();
-  const column = new Array<Match<string>[] | null | undefined>(getRuleCount());
+  const column = new Array<Match<string>[] | null | undefined>(getRules().length);
   for (const skip of skips) {
     for (const reading of lattice[skip.end]) {
       const entry = terminalEntries.get(reading.type);
@@ -66,14 +73,13 @@ export class MemoizedChart implements Chart {
   private readonly skips: Skip[][];
   /** By token index, created on demand. */
   private readonly columns: Column[];
-  /** By rule id: the last token index at which a terminal of its FIRST set occurs, or -1. */
   private readonly lastStarts: Int16Array;
   private stepCount = 0;
 
   constructor(lattice: Lattice) {
     this.lattice = lattice;
     this.skips = findSkips(lattice);
-    this.columns = new Array(lattice.length + 1);
+    this.columns = new Array(lattice.length);
     this.lastStarts = findLastStarts(lattice);
   }
 
@@ -81,12 +87,11 @@ export class MemoizedChart implements Chart {
     return this.stepCount > MAX_STEP_COUNT;
   }
 
-  canMatchLater(rule: Rule<unknown>, start: number): boolean {
-    return this.lastStarts[rule.id] >= start;
-  }
-
   matchRule<Value>(rule: Rule<Value>, start: number): readonly Match<Value>[] {
-    const column = (this.columns[start] ??= createColumn(this.lattice, this.skips[start] ?? []));
+    if (start > this.lastStarts[rule.id]) {
+      return NO_MATCHES;
+    }
+    const column = (this.columns[start] ??= createColumn(this.lattice, this.skips[start]));
     const memoizedMatches = column[rule.id];
     if (memoizedMatches) {
       return memoizedMatches as readonly Match<Value>[];

@@ -5,14 +5,19 @@ import type { Match } from './match';
 export interface Chart {
   /** Returns the best matches of `rule` from the token index `start`. */
   matchRule<Value>(rule: Rule<Value>, start: number): readonly Match<Value>[];
-  /** Returns whether a terminal of the FIRST set of `rule` occurs at or after `start`. */
-  canMatchLater(rule: Rule<unknown>, start: number): boolean;
 }
 
-export interface Rule<Value> {
-  id: number;
+/** The conditions by which the chart rules out a match without calling `findMatches`. */
+interface Preconditions {
   /** The FIRST set: the terminals with which a match can start. */
   firstTerminals: Terminal[];
+  /** A match contains a match of one of these rules, or of each if `requiresAllOperands`. */
+  operandIds: number[];
+  requiresAllOperands?: boolean;
+}
+
+export interface Rule<Value> extends Preconditions {
+  id: number;
   /** Returns the cheapest match from `start` for each possible end. */
   findMatches: (chart: Chart, start: number) => readonly Match<Value>[];
 }
@@ -23,33 +28,46 @@ interface TerminalEntry {
   startedRuleIds: number[];
 }
 
-let ruleCount = 0;
+const rules: Rule<unknown>[] = [];
 const terminalEntries = new Map<Terminal, TerminalEntry>();
 
 export function createRule<Value>(
-  terminals: Terminal[],
+  { firstTerminals, operandIds, requiresAllOperands = false }: Preconditions,
   findMatches: Rule<Value>['findMatches'],
 ): Rule<Value> {
-  const id = ruleCount++;
-  const firstTerminals = [...new Set(terminals)];
+  const rule = { id: rules.length, firstTerminals, operandIds, requiresAllOperands, findMatches };
+  rules.push(rule);
   for (const terminal of firstTerminals) {
-    terminalEntries.get(terminal)?.startedRuleIds.push(id);
+    terminalEntries.get(terminal)?.startedRuleIds.push(rule.id);
   }
-  return { id, firstTerminals, findMatches };
+  return rule;
+}
+
+export function listFirstTerminals(alternatives: Rule<unknown>[]): Terminal[] {
+  return [...new Set(alternatives.flatMap((rule) => rule.firstTerminals))];
+}
+
+/** Returns the preconditions of a rule whose matches start with one of `alternatives`. */
+export function requireOneOf(...alternatives: Rule<unknown>[]): Preconditions {
+  return {
+    firstTerminals: listFirstTerminals(alternatives),
+    operandIds: alternatives.map((rule) => rule.id),
+  };
 }
 
 /** Returns the rule that matches `terminal`. The chart supplies its matches. */
 export function getTerminalRule(terminal: Terminal): Rule<string> {
   const entry = terminalEntries.get(terminal) ?? {
-    rule: createRule([terminal], () => []),
+    rule: createRule({ firstTerminals: [terminal], operandIds: [] }, () => []),
     startedRuleIds: [],
   };
   terminalEntries.set(terminal, entry);
   return entry.rule;
 }
 
-export function getRuleCount(): number {
-  return ruleCount;
+/** Returns all rules by id. A rule follows its operands. */
+export function getRules(): readonly Rule<unknown>[] {
+  return rules;
 }
 
 export function getTerminalEntries(): ReadonlyMap<Terminal, TerminalEntry> {

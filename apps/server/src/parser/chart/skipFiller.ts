@@ -1,6 +1,7 @@
 import { COSTS } from '../costs';
-import { getFillerCost, type Lattice } from '../lattice/lattice';
-import { hasReading, type Reading, type Terminal } from '../lattice/reading';
+import { getFillerCost } from '../lattice/fillerCost';
+import type { Lattice } from '../lattice/lattice';
+import { isPreposition, type Reading, type Terminal } from '../lattice/reading';
 import { addMatch, type Match } from './match';
 
 /** A run of skipped filler. The value is whether it includes a preposition. */
@@ -18,11 +19,7 @@ function listSteps(lattice: Lattice, start: number): Skip[] {
     const isPunctuation = type === 'comma' || type === 'sentenceEnd';
     const cost = isPunctuation ? COSTS.punctuationInClause : getFillerCost(lattice, start, reading);
     if (cost !== null) {
-      addMatch(steps, {
-        end,
-        cost,
-        value: hasReading(lattice[start], ['at']) && !hasReading(lattice[start], ['filler']),
-      });
+      addMatch(steps, { end, cost, value: isPreposition(lattice[start]) });
     }
   }
   return steps;

@@ -1,4 +1,4 @@
-import { map, oneOf, optional, penalize, repeat, sequence } from '../chart/combinators';
+import { fold, map, oneOf, optional, penalize, sequence } from '../chart/combinators';
 import type { Rule } from '../chart/rule';
 import type { Constraint } from '../constraint';
 import { COSTS } from '../costs';
@@ -21,19 +21,19 @@ const cell = oneOf(
   map('joinedLetters', (letters) => (letters.length <= MAX_JOINED_CELL_LENGTH ? letters : null)),
 );
 
-/** "s _ _ r _ e", "see blank tee", "b, two blanks, k". */
-const spacedPattern = map(
-  sequence(
-    { first: cell },
-    {
-      rest: repeat(sequence(optional(penalize('comma', COSTS.listComma), 'followedBy'), { cell })),
-    },
+const laterCells = fold(
+  map(
+    sequence(optional(penalize('comma', COSTS.listComma), 'followedBy'), { cell }),
+    (match): string => match.cell,
   ),
-  ({ first, rest }) => {
-    const text = first + rest.map((item) => item.cell).join('');
-    return text.length >= MIN_SPACED_PATTERN_LENGTH && /[?*]/.test(text) ? text : null;
-  },
+  (head, tail) => head + tail,
 );
+
+/** "s _ _ r _ e", "see blank tee", "b, two blanks, k". */
+const spacedPattern = map(sequence({ first: cell }, { rest: laterCells }), ({ first, rest }) => {
+  const text = first + rest;
+  return text.length >= MIN_SPACED_PATTERN_LENGTH && /[?*]/.test(text) ? text : null;
+});
 
 /** The value has `?` for one letter and `*` as typed. */
 export const pattern: Rule<string> = oneOf('typedPattern', penalize(spacedPattern, COSTS.rareForm));

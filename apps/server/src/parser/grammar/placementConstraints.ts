@@ -1,4 +1,4 @@
-import { MAX_WORD_LENGTH } from '@word-finder/engine/rules';
+import { LANGUAGES, MAX_WORD_LENGTH } from '@word-finder/engine/rules';
 import type { WordShape } from '@word-finder/engine/search';
 import { concatAll, getNegation, type Constraint } from '../constraint';
 import { isDisjunction, type LetterList } from './letters';
@@ -12,6 +12,7 @@ export type Subject =
   | { type: 'doubleLetter' }
   | { type: 'sameLetter' };
 
+const BASIC_ALPHABET = LANGUAGES.en.letters.join('');
 /** A longer word before a position is prose: "the movie starts at 8". */
 const MAX_INNER_SEQUENCE_LENGTH = 3;
 
@@ -67,8 +68,12 @@ function placeAlternatives(
     : null;
 }
 
-/** "ends in i, n, g" spells one suffix, whereas "does not end in s, d, y" lists three. */
-function getAlternatives({ groups, connective }: LetterList, isNegated: boolean): string[] {
+/** "ends in i, n, g" spells one suffix, whereas "not in s, d, y" and "x y or z" list three. */
+function getAlternatives(list: LetterList, isNegated: boolean): string[] {
+  const { groups, connective, hasSequence } = list;
+  if (connective === 'or' && !hasSequence && BASIC_ALPHABET.includes(groups.join(''))) {
+    return [...groups.join('')];
+  }
   const isSpelled =
     connective === 'comma' && !isNegated && groups.every((group) => group.length === 1);
   return isSpelled ? [groups.join('')] : groups;

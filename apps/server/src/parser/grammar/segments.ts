@@ -4,7 +4,8 @@ import { MemoizedChart } from '../chart/memoizedChart';
 import type { Chart } from '../chart/rule';
 import type { Constraint } from '../constraint';
 import { COSTS } from '../costs';
-import { getFillerCost, type Lattice } from '../lattice/lattice';
+import { getFillerCost, introducesAffix } from '../lattice/fillerCost';
+import type { Lattice } from '../lattice/lattice';
 import { hasReading, type Reading, type Terminal } from '../lattice/reading';
 import { patternClause } from './patterns';
 import { placementClause } from './placements';
@@ -56,8 +57,16 @@ const clause = penalize(
 const unsupportedClause = sequence('unsupported', optional('with'), optional('joinedLetters'));
 
 function getSeparatorCost(lattice: Lattice, start: number, reading: Reading): number | null {
-  const separatorCost = reading.cost === 0 ? SEPARATOR_COSTS[reading.type] : undefined;
+  const canSeparate = reading.cost === 0 && !introducesAffix(lattice, start);
+  const separatorCost = canSeparate ? SEPARATOR_COSTS[reading.type] : undefined;
   return separatorCost ?? getFillerCost(lattice, start, reading);
+}
+
+/** Filler before a clause is a segment of its own, so the clause is parsed from one start only. */
+function canStartClause(lattice: Lattice, start: number): boolean {
+  return lattice[start].some(
+    ({ type, end }) => end > start && clause.firstTerminals.includes(type),
+  );
 }
 
 function listMatches(
@@ -65,27 +74,24 @@ function listMatches(
   chart: Chart,
   start: number,
 ): Match<Segment['constraints']>[] {
+  const matches: Match<Segment['constraints']>[] = [];
+  if (canStartClause(lattice, start)) {
+    matches.push(...chart.matchRule(clause, start));
+  }
+  for (const reading of lattice[start]) {
+    const cost = getSeparatorCost(lattice, start, reading);
+    if (cost !== null) {
+      matches.push({ end: reading.end, cost, value: [] });
+    }
+  }
+  if (hasReading(lattice[start], ['unsupported'])) {
+    for (const { end, cost } of chart.matchRule(unsupportedClause, start)) {
+      matches.push({ end, cost: cost + COSTS.unsupportedClause, value: null });
+    }
+  }
   const isKnownWord = lattice[start].some(({ end, cost }) => end > start && cost === 0);
-  const unsupportedMatches = hasReading(lattice[start], ['unsupported'])
-    ? chart.matchRule(unsupportedClause, start)
-    : [];
-  return [
-    ...chart.matchRule(clause, start),
-    ...lattice[start].flatMap((reading) => {
-      const cost = getSeparatorCost(lattice, start, reading);
-      return cost === null ? [] : [{ end: reading.end, cost, value: [] }];
-    }),
-    ...unsupportedMatches.map(({ end, cost }) => ({
-      end,
-      cost: cost + COSTS.unsupportedClause,
-      value: null,
-    })),
-    {
-      end: start + 1,
-      cost: isKnownWord ? COSTS.unrecognizedKeyword : COSTS.unrecognizedWord,
-      value: null,
-    },
-  ];
+  const cost = isKnownWord ? COSTS.unrecognizedKeyword : COSTS.unrecognizedWord;
+  return [...matches, { end: start + 1, cost, value: null }];
 }
 
 /**
@@ -99,7 +105,9 @@ export function findSegments(lattice: Lattice): Segment[] | null {
   const lastSegments: Segment[] = [];
 
   for (let start = 0; start < lattice.length; start += 1) {
-    if (costs[start] > Math.min(...costs.slice(start)) + MAX_COST_DEFICIT) {
+    if (
+      costs.slice(start, lastSegments.length).some((cost) => costs[start] > cost + MAX_COST_DEFICIT)
+    ) {
       continue;
     }
     for (const { end, cost, value } of listMatches(lattice, chart, start)) {

@@ -1,5 +1,5 @@
 import { BLANK, RACK_SIZE } from '@word-finder/engine/rules';
-import { map, oneOf, optional, penalize, repeat, sequence } from '../chart/combinators';
+import { fold, map, oneOf, optional, penalize, sequence } from '../chart/combinators';
 import type { Rule } from '../chart/rule';
 import { MAX_BLANK_COUNT } from '../constraint';
 import { COSTS } from '../costs';
@@ -38,10 +38,14 @@ const tileGroup = map(
   ({ group }) => group,
 );
 
+const tileGroups = fold(tileGroup, (head, tail) => ({
+  tiles: head.tiles + tail.tiles,
+  isCounted: head.isCounted || tail.isCounted,
+}));
+
 /** A list of tiles that has a blank or a count: "qu#te", "q u blank t e", "two e's and an r". */
-export const irregularTileList: Rule<LetterList> = map(repeat(tileGroup), (items) => {
-  const tiles = items.map((item) => item.tiles).join('');
-  const isIrregular = tiles.includes(BLANK) || items.some(({ isCounted }) => isCounted);
+export const irregularTileList: Rule<LetterList> = map(tileGroups, ({ tiles, isCounted }) => {
+  const isIrregular = isCounted || tiles.includes(BLANK);
   return isIrregular && /\p{L}/u.test(tiles)
     ? { groups: [tiles], connective: 'comma', hasSequence: false, hasLettersNoun: true }
     : null;

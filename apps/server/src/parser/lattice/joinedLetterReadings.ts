@@ -2,7 +2,7 @@ import { COSTS } from '../costs';
 import { getSenseTypes } from '../vocabulary/vocabulary';
 import { foldLetters, hasReading, type Reading, type Sentence, type Terminal } from './reading';
 
-const MAX_AFFIX_LENGTH = 4;
+export const MAX_AFFIX_LENGTH = 4;
 const MAX_KEYWORD_AFFIX_LENGTH = 3;
 const STRONG_INTRODUCTIONS: Terminal[] = [
   'with',
@@ -49,8 +49,8 @@ const PREPOSITIONS: Terminal[] = ['with', 'at'];
 const PLURAL_SUFFIXES = ['s', 'es', 'er'];
 
 /** Returns whether the token at `index` is in uppercase within a text that is not. */
-export function isEmphasized({ tokens }: Sentence, index: number): boolean {
-  return /^\p{Lu}+$/u.test(tokens[index].text) && tokens.some(({ text }) => /^\p{Ll}/u.test(text));
+export function isEmphasized({ tokens, hasLowercaseWord }: Sentence, index: number): boolean {
+  return hasLowercaseWord && /^\p{Lu}+$/u.test(tokens[index].text);
 }
 
 function isKeyword({ vocabulary }: Sentence, word: string): boolean {

@@ -1,27 +1,12 @@
-import { COSTS } from '../costs';
 import { findJoinedLetterReadings } from './joinedLetterReadings';
 import { findKeywordReadings } from './keywordReadings';
 import { pruneOneLetterWords } from './oneLetterWords';
-import { hasReading, type Reading, type Sentence, type Terminal } from './reading';
+import { hasReading, type Reading, type Sentence } from './reading';
 import { findSpelledLetterReadings } from './spelledLetterReadings';
 import { findSymbolReadings } from './symbolReadings';
 
 /** For each token index, every reading that starts there. */
 export type Lattice = Reading[][];
-
-const FILLER_TYPES: Terminal[] = [
-  'filler',
-  'question',
-  'article',
-  'pronoun',
-  'be',
-  'at',
-  'of',
-  'word',
-  // Reported as unrecognized, but without ending the clause around it.
-  'unknown',
-];
-const MIN_FILLER_TYPO_LENGTH = 6;
 
 export function buildLattice(sentence: Sentence): Lattice {
   const keywords = pruneOneLetterWords(sentence.tokens, findKeywordReadings(sentence));
@@ -48,24 +33,4 @@ export function buildLattice(sentence: Sentence): Lattice {
     }
     return readings;
   });
-}
-
-/**
- * Returns the cost of skipping the `reading` at `start` as filler, or `null` if it is none.
- * A short unknown word is never filler by a typo: "verb" is one edit from "very".
- */
-export function getFillerCost(lattice: Lattice, start: number, reading: Reading): number | null {
-  if (!FILLER_TYPES.includes(reading.type)) {
-    return null;
-  }
-  const spelling = lattice[start].find(
-    ({ type, end }) => end === reading.end && (type === 'joinedLetters' || type === 'singleLetter'),
-  );
-  const isShortTypo =
-    reading.cost > 0 && spelling !== undefined && spelling.value.length < MIN_FILLER_TYPO_LENGTH;
-  if (isShortTypo && reading.type !== 'word') {
-    return null;
-  }
-  const isSingleLetter = spelling?.type === 'singleLetter' && spelling.cost === 0;
-  return reading.cost + (isSingleLetter ? COSTS.singleLetterFiller : COSTS.filler);
 }

@@ -5,20 +5,32 @@ const CONJUNCTIONS: Terminal[] = ['and', 'or', 'nor', 'but'];
 /** These, like an article, need a following object. */
 const LINKING_WORDS: Terminal[] = ['at', 'be', 'have', 'filler'];
 const CLAUSE_OPENERS: Terminal[] = ['with', 'without', 'of', 'not', 'contain', 'have', 'be', 'at'];
+const LIST_INTRODUCTIONS: Terminal[] = ['letters', 'rack', 'gray', 'not', 'without', 'contain'];
+/** As an article, "a" would be "an" before these letters. */
+const WRONG_ARTICLE_PATTERN = /^a[fhlmnrsx]$/i;
+/** In "a Q or Z", the capitals mark the letters. */
+const ARTICLE_AND_CAPITAL_PATTERN = /^\p{Ll}\p{Lu}$/u;
 
 function isOneLetter(token: Token | undefined): boolean {
   return /^\p{L}$/u.test(token?.text ?? '');
 }
 
-/** Returns whether the article at `index` starts a list: "the letters a b and c". */
+/** Returns whether the article at `index` is the first letter of a list: "with a b and c". */
 function startsList(tokens: Token[], keywords: Reading[][], index: number): boolean {
-  return (
-    hasReading(keywords[index - 1], ['letters', 'rack', 'gray', 'not', 'without', 'contain']) &&
+  const precedesLetterPair =
     isOneLetter(tokens[index + 1]) &&
     hasReading(keywords[index + 2], CONJUNCTIONS) &&
     isOneLetter(tokens[index + 3]) &&
-    !hasReading(keywords[index + 3], ['article'])
-  );
+    !hasReading(keywords[index + 3], ['article']);
+  if (!precedesLetterPair) {
+    return false;
+  }
+  const firstPair = tokens[index].text + tokens[index + 1].text;
+  const isList =
+    hasReading(keywords[index - 1], LIST_INTRODUCTIONS) ||
+    `${firstPair}${tokens[index + 3].text}`.toLowerCase() === 'abc' ||
+    (WRONG_ARTICLE_PATTERN.test(firstPair) && hasReading(keywords[index + 2], ['and']));
+  return isList && !ARTICLE_AND_CAPITAL_PATTERN.test(firstPair);
 }
 
 /** Returns whether the word at `index` is the object of its clause: "with a starting with k". */
@@ -34,19 +46,18 @@ function endsClause(keywords: Reading[][], index: number): boolean {
 
 function getImpossibleTypes(tokens: Token[], keywords: Reading[][], index: number): Terminal[] {
   const next = tokens[index + 1];
-  const precedes = (types: Terminal[]): boolean =>
-    !isOneLetter(next) && hasReading(keywords[index + 1], types);
+  const nextWord = isOneLetter(next) ? [] : keywords[index + 1];
 
-  if (!next || /^[,.;!?)]/.test(next.text) || precedes(['but'])) {
+  if (!next || /^[,.;!?)]/.test(next.text) || hasReading(nextWord, ['but'])) {
     return ['article', ...LINKING_WORDS, ...CONJUNCTIONS];
   }
-  if (precedes(['or', 'nor', 'with', 'without']) || endsClause(keywords, index)) {
+  if (hasReading(nextWord, ['or', 'nor', 'with', 'without']) || endsClause(keywords, index)) {
     return ['article', ...LINKING_WORDS];
   }
   if ([1, 2, 3].every((offset) => isOneLetter(tokens[index + offset]))) {
     return LINKING_WORDS.filter((type) => type !== 'be');
   }
-  return precedes(['and', ...CLAUSE_OPENERS]) || startsList(tokens, keywords, index)
+  return hasReading(nextWord, ['and', ...CLAUSE_OPENERS]) || startsList(tokens, keywords, index)
     ? ['article']
     : [];
 }

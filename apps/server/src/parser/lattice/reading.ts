@@ -40,6 +40,7 @@ export interface Reading {
 
 export interface Sentence {
   tokens: Token[];
+  hasLowercaseWord: boolean;
   /** The vocabulary of the language in which the request is written. */
   vocabulary: Vocabulary;
   /** The language of the active dictionary, which defines letters and vowels. */
@@ -58,4 +59,9 @@ export function foldLetters(text: string, language: LanguageCode, symbols = ''):
 
 export function hasReading(readings: Reading[] | undefined, types: readonly Terminal[]): boolean {
   return readings?.some(({ type, cost }) => cost === 0 && types.includes(type)) ?? false;
+}
+
+/** Excludes a word that is more often filler, such as "for" and Norwegian "som". */
+export function isPreposition(readings: Reading[] | undefined): boolean {
+  return hasReading(readings, ['at']) && !hasReading(readings, ['filler']);
 }

@@ -16,6 +16,7 @@ const QUANTITY_OPENERS: Terminal[] = [
 ];
 const MIN_EXAMPLE_LENGTH = 3;
 const MAX_RUN_LENGTH = 30;
+const EDGE_LENGTH = 2;
 
 function getHomograph(readings: Reading[], end: number): Letter['homograph'] {
   const homographs = readings.filter(
@@ -98,8 +99,9 @@ function listRuns(letters: (Letter | null)[], start: number): Letter[][] {
       return [];
     }
   }
-  return [...new Set([1, 2, run.length - 2, run.length - 1, run.length])]
-    .filter((length) => length > 0 && length <= run.length)
+  return run
+    .map((_, index) => index + 1)
+    .filter((length) => length <= EDGE_LENGTH || length >= run.length - EDGE_LENGTH)
     .map((length) => run.slice(0, length));
 }
 

@@ -81,6 +81,9 @@ function splitChunk(text: string): Token[] {
 }
 
 function convertMatch({ 0: text, groups = {} }: RegExpExecArray): Token[] {
+  if (/^\p{L}+$/u.test(text)) {
+    return [createToken('word', text)];
+  }
   const { quoted, plural, contraction, abbreviation, chunk } = groups;
   if (chunk) {
     return splitChunk(chunk);

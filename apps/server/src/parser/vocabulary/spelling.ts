@@ -1,7 +1,11 @@
 const LIGATURES: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o' };
+const ASCII_PATTERN = /^[ -~]*$/;
 
 /** Returns `word` in lowercase and without diacritics. Ñ remains, as "eñe" differs from "ene". */
 export function normalizeWord(word: string): string {
+  if (ASCII_PATTERN.test(word)) {
+    return word.toLowerCase();
+  }
   return word
     .toLowerCase()
     .normalize('NFD')
@@ -19,14 +23,13 @@ export function isWithinOneEdit(first: string, second: string): boolean {
   while (index < first.length && first[index] === second[index]) {
     index += 1;
   }
-  const haveEqualSuffixes = (firstOffset: number, secondOffset: number): boolean =>
-    first.slice(index + firstOffset) === second.slice(index + secondOffset);
+  if (first.length > second.length) {
+    return first.slice(index + 1) === second.slice(index);
+  }
+  if (first.length < second.length) {
+    return first.slice(index) === second.slice(index + 1);
+  }
   const isTransposed = first[index] === second[index + 1] && first[index + 1] === second[index];
-
-  return (
-    haveEqualSuffixes(1, 1) ||
-    haveEqualSuffixes(0, 1) ||
-    haveEqualSuffixes(1, 0) ||
-    (isTransposed && haveEqualSuffixes(2, 2))
-  );
+  const suffixStart = index + (isTransposed ? 2 : 1);
+  return first.slice(suffixStart) === second.slice(suffixStart);
 }

@@ -35,6 +35,7 @@ export interface Vocabulary {
   words: Set<string>;
   wordsByInitial: Map<string, string[]>;
   ambiguousLetterNames: Set<string>;
+  numbersByHomophone: Map<string, string>;
   hasVerbFinalClauses: boolean;
 }
 
@@ -105,12 +106,17 @@ function listEntries(language: LanguageCode): (Sense & { phrase: string })[] {
 }
 
 function compileVocabulary(language: LanguageCode): Vocabulary {
-  const { ambiguousLetterNames, hasVerbFinalClauses = false } = TABLES[language];
+  const {
+    ambiguousLetterNames,
+    numbersByHomophone = {},
+    hasVerbFinalClauses = false,
+  } = TABLES[language];
   const vocabulary: Vocabulary = {
     root: { senses: [], children: new Map() },
     words: new Set(),
     wordsByInitial: new Map(),
     ambiguousLetterNames: new Set(listPhrases(ambiguousLetterNames)),
+    numbersByHomophone: new Map(Object.entries(numbersByHomophone)),
     hasVerbFinalClauses,
   };
   for (const { phrase, type, value } of listEntries(language)) {

@@ -9,6 +9,8 @@ export interface VocabularyTable {
   ordinals: string[];
   /** Letter names of 3 or more letters that, alone, are more often a letter sequence: "ess". */
   ambiguousLetterNames: string;
+  /** Maps each word that dictation confuses with a number to the name of that number. */
+  numbersByHomophone?: Record<string, string>;
   /** Whether a verb may follow its object, as in "die ein Q enthalten". */
   hasVerbFinalClauses?: true;
 }

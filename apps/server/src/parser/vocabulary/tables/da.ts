@@ -8,7 +8,7 @@ export const DANISH: VocabularyTable = {
       kan, kunne, skal, må, bør, ved, tror, venligst, tak, hej, hallo, øh, øhm, altså, ligesom,
       lige, så, ja, også, både, enten, nogle, nogen, noget, andre, mulig(|e), gyldig(|e|t),
       dansk(|e), bedste, for, i alt, dagens, i dag, forekommer, optræder, gerne, eksempler, sin,
-      sit, deres, foreslå, nævn, nu, måske, egentlig, fortæl, godt`,
+      sit, deres, foreslå, nævn, nu, måske, egentlig, fortæl, godt, har du`,
     question: 'hvad, hvilke(|t|n), hvor mange',
     article: 'en, et, den, det, de',
     pronoun: 'den, det, dem, sig',

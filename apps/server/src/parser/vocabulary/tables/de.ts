@@ -12,7 +12,7 @@ export const GERMAN: VocabularyTable = {
       gültige(|n|s), deutsch(|e|es|en), beste(|n|s), für, zu, insgesamt, heute, heutige(|s|n),
       schon, dann, direkt, werden, wird, kommt, kommen, vor, beispiele, ihr(|e|em|en|er),
       sein(e|em|en|er), schlag(|e), kennst, zusätzlich, jetzt, eigentlich, vielleicht, einfach,
-      gerade, jeweils, befindet, hast, vielen dank`,
+      gerade, jeweils, befindet, hast, vielen dank, hast du, haben sie`,
     question: 'was, welch(e|es|er|en), wie viele',
     article: 'der, die, das, den, dem, des, ein(|e|en|em|er)',
     pronoun: 'es, damit, darauf',

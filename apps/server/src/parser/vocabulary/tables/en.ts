@@ -18,7 +18,7 @@ export const ENGLISH: VocabularyTable = {
       though, while, directly, immediately, allowed, gimme, outer, their, your, the following,
       following letters, already, sure, so far, fill in the blanks, generate, provide, display,
       wondering, quick(|ly), sorry, cheers, kind of, sort of, exist(|s), preferably, currently,
-      left, located, placed, sit(|s), stuff`,
+      left, located, placed, sit(|s), stuff, do you have, have you got`,
     question: 'what, whats, which, how many',
     article: 'a, an, the',
     pronoun: 'it, its, them, they, one',
@@ -129,4 +129,13 @@ export const ENGLISH: VocabularyTable = {
   ],
   ambiguousLetterNames: `bee, see, sea, cee, dee, eff, gee, eye, aye, ell, elle, owe, pee, pea, cue,
     que, are, ess, tee, tea, ewe, yew, you`,
+  numbersByHomophone: {
+    won: 'one',
+    to: 'two',
+    too: 'two',
+    tree: 'three',
+    for: 'four',
+    fore: 'four',
+    ate: 'eight',
+  },
 };

@@ -11,7 +11,7 @@ export const SPANISH: VocabularyTable = {
       ambas, tanto, a la vez, otra(|s), posibles, válida(|s), español(|as), castellano, para, total,
       aparece(|n), aparezca(|n), hoy, creo, ya, luego, pista(|s), ejemplos, mejor(|es), diccionario,
       apalabrados, sé, entonces, sugi(ere|éreme), genera, enumera, conoces, ayudarme, aún, todavía,
-      ubicada, situada, muchas gracias`,
+      ubicada, situada, muchas gracias, tienes`,
     question: 'cuál(|es), cuántas, ¿, qué (palabra|palabras|puedo)',
     article: 'el, la, las, los, lo, un, una, unas, unos',
     pronoun: 'ella(|s), él',

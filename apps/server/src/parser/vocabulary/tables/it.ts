@@ -10,7 +10,7 @@ export const ITALIAN: VocabularyTable = {
       qualsiasi, anche, inoltre, sia, entrambe, altr(a|e), possibili, valid(a|e), italian(o|a|e),
       in (tutto|totale), compa(re|ia), oggi, già, poi, miglior(e|i), esempi, scarabeo, loro,
       su(a|o|e), suggerisci(|mi), genera, conosci, servirebbe, ancora, adesso, insomma, diciamo,
-      fammi, grazie mille`,
+      fammi, grazie mille, hai`,
     question: 'qual(|e|i), cosa, quante, che parol(a|e)',
     article: "il, lo, la, gli, le, l', un, uno, una, un'",
     pronoun: 'essa',

@@ -9,7 +9,7 @@ export const DUTCH: VocabularyTable = {
       uh, uhm, nou, dus, even, eens, zeg maar, ook, nog, wel, verder, zowel, andere, enkele, paar,
       mogelijk(|e), geldig(|e), nederlands(|e), beste, voor, te, om, in totaal, vandaag, al, dan,
       word(t|en), komt, komen, voorbeelden, iets, hun, haar, bedenk, genereer, ken, nu, misschien,
-      gewoon, eigenlijk, tonen, sowieso`,
+      gewoon, eigenlijk, tonen, sowieso, doe (|mij |me )maar, doe, heb (je|jij), heeft u`,
     question: 'wat, welk(|e), hoeveel',
     article: 'de, het, een',
     pronoun: 'ermee, daarmee, erop, daarop, mee, hij, ze',

@@ -9,7 +9,7 @@ export const NORWEGIAN: VocabularyTable = {
       vet, veit, tror, vær så snill, takk, hei, hallo, øh, altså, liksom, vel, da, så, ja, også,
       både, enten, noen, nokon, nokre, noe, andre, mulig(|e), gyldig(|e), norsk(|e), beste, for,
       totalt, til sammen, dagens, i dag, forekommer, gjerne, opp, eksempler, sin, sitt, deres,
-      foreslå, nevn, nå, kanskje, egentlig, vennligst, fortell`,
+      foreslå, nevn, nå, kanskje, egentlig, vennligst, fortell, har du`,
     question: 'hva, kva, hvilke(|t|n), hvor mange',
     article: 'en, et, ei, ein, eit, den, det, de, dei',
     pronoun: 'den, det, dem, seg',

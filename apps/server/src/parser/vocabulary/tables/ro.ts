@@ -8,7 +8,7 @@ export const ROMANIAN: VocabularyTable = {
       mersi, salut, bună, păi, deci, ăă, ăăă, adică, acest(e|ea), astea, următoarele, niște, câteva,
       orice, vreo, atât, ambele, alt(ă|e), posibile, valid(|e), (|limba )română, românești, pentru,
       în total, apare, azi, deja, exemple, lor, sugerează, generează, afișează, zi, da, spune mi,
-      acum, încă, mai`,
+      acum, încă, mai, ai`,
     question: 'câte, ce (cuvinte|cuvânt|pot), care sunt',
     article: 'un, o, a, al, cel, cea, cele',
     pronoun: 'el, ea, ele',

@@ -8,7 +8,7 @@ export const SWEDISH: VocabularyTable = {
       liksom, typ, väl, då, så, ja, också, även, både, antingen, några, någon, något, andra,
       möjliga, giltig(a|t), svensk(a|t), bästa, för, totalt, sammanlagt, dagens, idag, förekommer,
       gärna, fram, går, exempel, alfapet, sin, sitt, deras, föreslå, nämn, nu, kanske, egentligen,
-      säg, upp`,
+      säg, upp, har du`,
     question: 'vad, vilk(a|et|en), hur många',
     article: 'en, ett, den, det, de',
     pronoun: 'den, det, dem, sig',
