@@ -42,6 +42,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'tests' },
+    { name: 'benchmarks', testDir: 'benchmarks' },
     { name: 'screenshots', testDir: 'screenshots', use: { deviceScaleFactor: 1.5 } },
   ],
   webServer: PREVIEW_URL

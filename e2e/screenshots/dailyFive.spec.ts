@@ -9,7 +9,7 @@ defineScenes([
     isMain: true,
     arrange: (app) => enterGuesses(app, { CRANE: 'G-Y--' }),
   },
-  { name: 'daily-one-left', arrange: (app) => enterGuesses(app, { FJORX: 'GGG--' }) },
+  { name: 'daily-one-left', arrange: (app) => enterGuesses(app, { FJORX: 'GGGG-' }) },
   {
     name: 'daily-no-match',
     arrange: (app) => enterGuesses(app, { CRANE: 'G----', MOIST: 'G----' }),

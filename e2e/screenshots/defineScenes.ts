@@ -23,7 +23,7 @@ const VIEWPORTS = {
 
 const MIN_TARGET_SIZE = 44;
 /** Longer than any animation or debounce that precedes a request. */
-const IDLE_DURATION_MS = 900;
+const IDLE_DURATION_MS = 600;
 
 async function findAxeViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
@@ -64,6 +64,8 @@ async function waitUntilIdle(page: Page) {
 
 async function saveScreenshot(page: Page, variant: string, name: string) {
   await waitUntilIdle(page);
+  // A no-break space holds the line of a gloss that is still being read.
+  await page.waitForFunction(() => !document.body.innerHTML.includes('>&nbsp;<'));
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${name}.png`) });
 }
 

@@ -108,6 +108,7 @@ defineScenes([
       // Folding calls `normalize` while Word Finder renders.
       await app.page.evaluate(() => Reflect.deleteProperty(String.prototype, 'normalize'));
       await app.openTool('wordFinder');
+      await app.enterText('Your rack', 'é');
       await app.getControl('Restart').waitFor();
     },
   },

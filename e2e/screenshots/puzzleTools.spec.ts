@@ -6,7 +6,7 @@ const TOOLS = ['anagram', 'scramble', 'crossword', 'honeycomb', 'pangram', 'veri
 async function searchWithTool(app: AppDriver, tool: (typeof TOOLS)[number], text: string) {
   await app.openTool(tool);
   await app.enterText(/./, text);
-  await app.page.waitForLoadState('networkidle');
+  await app.getText(app.texts.intro[tool].title).waitFor({ state: 'hidden' });
   await app.getControl(/./, 'progressbar').waitFor({ state: 'hidden' });
 }
 
@@ -49,7 +49,7 @@ defineScenes([
     isMain: true,
     arrange: (app) => searchWithTool(app, 'verifier', 'TAXI'),
   },
-  { name: 'verifier-not-valid', arrange: (app) => searchWithTool(app, 'verifier', 'QUESO') },
+  { name: 'verifier-not-valid', arrange: (app) => searchWithTool(app, 'verifier', 'PERRO') },
   {
     name: 'verifier-several-words',
     arrange: (app) => searchWithTool(app, 'verifier', "QI ZAQ DON'T"),

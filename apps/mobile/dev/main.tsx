@@ -12,6 +12,7 @@ import { createLokiDatabase } from './database.fake';
 import { browserDevice, getBrowserInstallId } from './device.fake';
 import { PreviewShell } from './preview/PreviewShell';
 import { getControl } from './preview/controls';
+import { saveSampleData } from './preview/sampleData';
 import { browserStoreAccount } from './preview/storeAccount';
 import { drawnSheetPresentation } from './sheetPresentation.fake';
 import { createFakeSpeech } from './speech.fake';
@@ -45,6 +46,10 @@ const services: Services = {
     wordIntervalMs: 400,
   }),
 };
+
+if (new URLSearchParams(location.search).has('sample-data')) {
+  void saveSampleData(database);
+}
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <PreviewShell>

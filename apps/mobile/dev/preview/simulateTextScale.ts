@@ -44,7 +44,9 @@ export function simulateTextScale(scale: number): void {
     Object.assign(Dimensions.get('window'), { fontScale: scale }),
   );
   new MutationObserver(() =>
-    document.querySelectorAll<HTMLElement>('[dir=auto]').forEach(scaleElement),
+    document
+      .querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] > span[style*=font-size]')
+      .forEach(scaleElement),
   ).observe(document.body, {
     childList: true,
     subtree: true,

@@ -1,6 +1,6 @@
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar, useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -18,10 +18,12 @@ export function InterfaceProvider({ children }: { children: ReactNode }): ReactN
   const language = useAppLanguage();
   const i18n = useMemo(() => createI18n(language), [language]);
 
+  // Native views, such as the share sheet and Android's navigation bar, follow this override.
+  useEffect(() => Appearance.setColorScheme(theme === 'system' ? 'auto' : theme), [theme]);
+
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeProvider isDark={isDark} hasHighContrastClues={hasHighContrastClues}>
-        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
         <GestureHandlerRootView>
           <KeyboardProvider>
             <ToastProvider>{children}</ToastProvider>

@@ -3,7 +3,7 @@ import { LANGUAGE_CODES, type LanguageCode } from '@word-finder/engine/rules';
 const NORWEGIAN_SUBTAGS = ['nb', 'nn'];
 
 /** Returns the supported language of a BCP 47 `tag`, if it has one. */
-export function getTagLanguage(tag: string): LanguageCode | undefined {
+function getTagLanguage(tag: string): LanguageCode | undefined {
   const [subtag] = tag.split('-');
   return NORWEGIAN_SUBTAGS.includes(subtag) ? 'no' : LANGUAGE_CODES.find((code) => code === subtag);
 }

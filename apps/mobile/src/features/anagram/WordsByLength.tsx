@@ -1,6 +1,6 @@
-import type { SearchResult } from '@word-finder/engine/search';
+import type { SearchResult, WordResult } from '@word-finder/engine/search';
 import Star from 'lucide-react-native/icons/star';
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardList } from '../../ui/lists/CardList';
@@ -27,6 +27,19 @@ export function WordsByLength({ result, fullLengthBadge }: WordsByLengthProps): 
     [result, t],
   );
 
+  const renderWord = useCallback(
+    ({ word, score, blankPositions }: WordResult) => (
+      <WordRow
+        word={word}
+        score={score}
+        blankPositions={blankPositions}
+        badge={word.length === result.letterCount ? fullLengthBadge : undefined}
+        badgeIcon={Star}
+      />
+    ),
+    [result.letterCount, fullLengthBadge],
+  );
+
   if (result.words.length === 0) {
     return <NoResults message={t('results.noneFromLetters')} />;
   }
@@ -36,15 +49,7 @@ export function WordsByLength({ result, fullLengthBadge }: WordsByLengthProps): 
       sections={sections}
       scrollResetKey={result}
       header={<ResultSummary result={result} />}
-      renderItem={({ word, score, blankPositions }) => (
-        <WordRow
-          word={word}
-          score={score}
-          blankPositions={blankPositions}
-          badge={word.length === result.letterCount ? fullLengthBadge : undefined}
-          badgeIcon={Star}
-        />
-      )}
+      renderItem={renderWord}
     />
   );
 }

@@ -4,7 +4,6 @@ import CameraIcon from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar } from 'react-native';
 
 import { HeaderItem } from '../../navigation/HeaderItem';
 import type { ScreenProps } from '../../navigation/routes';
@@ -54,7 +53,6 @@ export function CaptureScreen({ route }: ScreenProps<'boardCoach'>): ReactNode {
 
   return (
     <ThemeProvider isDark>
-      {isFocused && <StatusBar barStyle="light-content" />}
       <HeaderItem>
         <ThemeProvider isDark>
           <CreditsBadge />

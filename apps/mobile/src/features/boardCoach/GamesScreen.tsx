@@ -64,17 +64,17 @@ export function GamesScreen({ navigation }: ScreenProps<'games'>): ReactNode {
     return (
       <SwipeToDelete
         key={entry.id}
+        onPress={() => savedGames?.openEntry(entry)}
         onDelete={() =>
           isScan(entry) ? runWrite(() => deleteScan(services, entry)) : deleteWithUndo(entry)
         }
       >
-        {(actionProps) => (
+        {(rowProps) => (
           <LinkRow
-            {...actionProps}
+            {...rowProps}
             leading={<GameThumbnail entry={entry} />}
             title={getEntryTitle(entry, t)}
             subtitle={getSubtitle(entry)}
-            onPress={() => savedGames?.openEntry(entry)}
           />
         )}
       </SwipeToDelete>

@@ -1,4 +1,4 @@
-import type { SearchResult } from '@word-finder/engine/search';
+import type { SearchResult, WordResult } from '@word-finder/engine/search';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +14,10 @@ interface CrosswordMatchesProps {
   pattern: string;
   length: number | undefined;
   onClearLength(): void;
+}
+
+function renderWord({ word, score }: WordResult): ReactNode {
+  return <WordRow word={word} score={score} />;
 }
 
 export function CrosswordMatches({
@@ -45,7 +49,7 @@ export function CrosswordMatches({
           <ResultSummary result={result} />
         </>
       }
-      renderItem={({ word, score }) => <WordRow word={word} score={score} />}
+      renderItem={renderWord}
     />
   );
 }

@@ -90,7 +90,7 @@ const useStyles = createStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: SPACING.sm,
     paddingLeft: 14,
     paddingRight: SPACING.sm,
     backgroundColor: colors.surface,

@@ -78,10 +78,12 @@ export function SavedItemList<Item extends { id: string; createdAt: number }>({
   function renderItem(item: Item): ReactNode {
     // The key resets the swipe position when the list recycles the row for another item.
     return (
-      <SwipeToDelete key={item.id} onDelete={() => void deleteWithUndo(item)}>
-        {(actionProps) => (
-          <LinkRow {...getLabel(item)} {...actionProps} onPress={() => onOpen(item)} />
-        )}
+      <SwipeToDelete
+        key={item.id}
+        onPress={() => onOpen(item)}
+        onDelete={() => void deleteWithUndo(item)}
+      >
+        {(rowProps) => <LinkRow {...getLabel(item)} {...rowProps} />}
       </SwipeToDelete>
     );
   }

@@ -51,6 +51,16 @@ export function AdFooter(): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surfaceMuted },
-  actions: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACING.lg },
+  footer: {
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceMuted,
+  },
+  actions: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.lg,
+  },
 }));

@@ -9,6 +9,7 @@ import { Screen } from '../../ui/layout/Screen';
 import { ScrollArea } from '../../ui/layout/ScrollArea';
 import { Column, Row } from '../../ui/layout/Stack';
 import { Text } from '../../ui/Text';
+import { useIsCompact } from '../../ui/theme/useIsCompact';
 import { DictionaryChip } from '../../widgets/DictionaryChip';
 import { AdFooter } from './AdFooter';
 import { BoardCoachCard } from './BoardCoachCard';
@@ -21,39 +22,42 @@ import { WordFinderCard } from './WordFinderCard';
 export function HomeScreen({ navigation }: ScreenProps<'home'>): ReactNode {
   const { t } = useTranslation();
   const hasBeenIdle = useHasBeenIdle();
+  const isCompact = useIsCompact();
 
   return (
-    <Screen hasHeader={false}>
-      <ScrollArea>
-        <Column gap="xs">
-          <Row gap="sm">
-            <Column fills>
-              <Text variant="display" role="heading">
-                {t('common.appName')}
-              </Text>
-            </Column>
-            <IconButton
-              icon={History}
-              label={t('history.title')}
-              onPress={() => navigation.navigate('history')}
-            />
-            <IconButton
-              icon={Settings}
-              label={t('settings.title')}
-              onPress={() => navigation.navigate('settings')}
-            />
-          </Row>
-          <Row>
-            <DictionaryChip />
-          </Row>
-          <WordFinderCard />
-        </Column>
-        <BoardCoachCard />
-        <ContinueCard />
-        <ToolGrid />
-      </ScrollArea>
+    <>
+      <Screen hasHeader={false}>
+        <ScrollArea>
+          <Column gap="xs">
+            <Row gap="sm">
+              <Column fills>
+                <Text variant={isCompact ? 'title' : 'display'} role="heading">
+                  {t('common.appName')}
+                </Text>
+              </Column>
+              <IconButton
+                icon={History}
+                label={t('history.title')}
+                onPress={() => navigation.navigate('history')}
+              />
+              <IconButton
+                icon={Settings}
+                label={t('settings.title')}
+                onPress={() => navigation.navigate('settings')}
+              />
+            </Row>
+            <Row>
+              <DictionaryChip />
+            </Row>
+            <WordFinderCard />
+          </Column>
+          <BoardCoachCard />
+          <ContinueCard />
+          <ToolGrid />
+        </ScrollArea>
+      </Screen>
       {hasBeenIdle && <LexiconPreloader />}
       {hasBeenIdle && <AdFooter />}
-    </Screen>
+    </>
   );
 }

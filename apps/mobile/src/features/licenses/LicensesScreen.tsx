@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../ui/controls/Button';
 import { Screen } from '../../ui/layout/Screen';
 import { CardList } from '../../ui/lists/CardList';
 import { groupIntoSections } from '../../ui/lists/groupIntoSections';
@@ -25,7 +26,7 @@ export function LicensesScreen(): ReactNode {
         renderItem={(notice) => (
           <LinkRow
             title={notice.name}
-            subtitle={notice.license}
+            subtitle={notice.license.replace('LicenseRef-', '')}
             onPress={() => setOpenNotice(notice)}
           />
         )}
@@ -38,6 +39,11 @@ export function LicensesScreen(): ReactNode {
               {paragraph.trim().replace(/\s+/g, ' ')}
             </Text>
           ))}
+          <Button
+            variant="secondary"
+            label={t('common.done')}
+            onPress={() => setOpenNotice(null)}
+          />
         </Sheet>
       )}
     </Screen>

@@ -92,7 +92,6 @@ const useStyles = createStyles((colors) => ({
   tonalPill: { borderColor: colors.primaryMuted, backgroundColor: colors.primaryMuted },
   target: {
     flexDirection: 'row',
-    flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
@@ -102,6 +101,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
   },
-  denseTarget: { paddingHorizontal: 0 },
+  // Yoga expands the parent of a growing child, so only a stretched chip may set `flexGrow`.
+  denseTarget: { flexGrow: 1, paddingHorizontal: 0 },
   removableTarget: { paddingRight: 0, marginRight: -SPACING.sm },
 }));

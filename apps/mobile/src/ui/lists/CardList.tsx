@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionLabel } from '../layout/Section';
@@ -19,6 +19,7 @@ interface CardListProps<Item> {
   scrollResetKey?: unknown;
   /** Without it, rows are keyed by index and are updated in place when `sections` changes. */
   getKey?(item: Item): string;
+  /** If it is referentially stable, the rows do not render with their parent. */
   renderItem(item: Item): ReactNode;
   onEndReached?(): void;
 }
@@ -68,20 +69,23 @@ export function CardList<Item>({
     return entry.type === 'title' ? entry.title : (getKey?.(entry.item) ?? String(index));
   }
 
-  function renderEntry({ item: entry, index }: { item: Entry<Item>; index: number }): ReactElement {
-    if (entry.type === 'title') {
+  const renderEntry = useCallback(
+    ({ item: entry, index }: { item: Entry<Item>; index: number }): ReactElement => {
+      if (entry.type === 'title') {
+        return (
+          <View style={[styles.title, index > 0 && styles.followingTitle]}>
+            <SectionLabel>{entry.title}</SectionLabel>
+          </View>
+        );
+      }
       return (
-        <View style={[styles.title, index > 0 && styles.followingTitle]}>
-          <SectionLabel>{entry.title}</SectionLabel>
-        </View>
+        <RowFrame isFirst={entry.isFirst} isLast={entry.isLast}>
+          {renderItem(entry.item)}
+        </RowFrame>
       );
-    }
-    return (
-      <RowFrame isFirst={entry.isFirst} isLast={entry.isLast}>
-        {renderItem(entry.item)}
-      </RowFrame>
-    );
-  }
+    },
+    [renderItem],
+  );
 
   return (
     <FlashList

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -10,17 +10,20 @@ import { createStyles } from '../theme/createStyles';
 import { SPACING } from '../theme/tokens';
 import type { ListRowProps } from './ListRow';
 
-type DeleteActionProps = Pick<ListRowProps, 'accessibilityActions' | 'onAccessibilityAction'>;
+type RowProps = Pick<ListRowProps, 'accessibilityActions' | 'onAccessibilityAction' | 'onPress'>;
 
 interface SwipeToDeleteProps {
+  /** Not called for the touch that opens or closes the row. */
+  onPress(): void;
   onDelete(): void;
-  /** Renders the row, which must apply `actionProps` so that a screen reader can delete it. */
-  children(actionProps: DeleteActionProps): ReactNode;
+  /** Renders the row, which must apply `rowProps`. They also let a screen reader delete it. */
+  children(rowProps: RowProps): ReactNode;
 }
 
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
+export function SwipeToDelete({ onPress, onDelete, children }: SwipeToDeleteProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isSwipedRef = useRef(false);
 
   function renderDeleteButton(): ReactNode {
     return (
@@ -34,10 +37,16 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
   }
 
   return (
-    <ReanimatedSwipeable overshootRight={false} renderRightActions={renderDeleteButton}>
+    <ReanimatedSwipeable
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
+      renderRightActions={renderDeleteButton}
+    >
       {children({
         accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
         onAccessibilityAction: () => onDelete(),
+        onPress: () => !isSwipedRef.current && onPress(),
       })}
     </ReanimatedSwipeable>
   );

@@ -1,5 +1,5 @@
 import type { WordFilter, WordResult } from '@word-finder/engine/search';
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDictionary } from '../../state/dictionaries';
@@ -61,9 +61,12 @@ function NoFilteredWords({
 export function FilteredWords({ result, onRemoveFilter, children }: FilteredWordsProps): ReactNode {
   const sections = useMemo(() => [{ items: result.words }], [result]);
 
-  function renderWord({ isBingo, ...rowProps }: WordResult): ReactNode {
-    return <WordRow {...rowProps} badge={isBingo ? `+${result.bingoBonus}` : undefined} />;
-  }
+  const renderWord = useCallback(
+    ({ isBingo, ...rowProps }: WordResult) => (
+      <WordRow {...rowProps} badge={isBingo ? `+${result.bingoBonus}` : undefined} />
+    ),
+    [result.bingoBonus],
+  );
 
   if (result.words.length === 0) {
     return <NoFilteredWords result={result} onRemoveFilter={onRemoveFilter} />;

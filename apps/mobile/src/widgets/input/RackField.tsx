@@ -1,6 +1,7 @@
 import {
   BLANK,
   formatRack,
+  LANGUAGES,
   parseRack,
   type RackFormat,
   type RuleSet,
@@ -40,6 +41,7 @@ export function RackField({
   const { t } = useTranslation();
   const { tiles, notices } = parseRack(text, format);
   const value = formatRack(tiles, format);
+  const hasManyKeys = LANGUAGES[format.language].extraLetters.length > 1;
 
   function getSplitAction(tile: string, index: number): TileAction {
     const splitTiles = [...tiles.slice(0, index), ...tile, ...tiles.slice(index + 1)];
@@ -62,8 +64,7 @@ export function RackField({
           <>
             {format.maxBlankCount > 0 && (
               <Chip
-                icon={Plus}
-                label={t('input.blank')}
+                {...(hasManyKeys ? { label: BLANK } : { icon: Plus, label: t('input.blank') })}
                 accessibilityLabel={t('input.addBlank')}
                 onPress={() => onChangeText(value + BLANK)}
               />

@@ -21,15 +21,17 @@ export function Viewfinder({ children }: { children: ReactNode }): ReactNode {
     <View style={styles.viewfinder}>
       <View aria-hidden style={styles.camera}>
         {children}
-        <Svg viewBox="0 0 100 100" width="100%" height="100%" style={styles.guide}>
-          <Path
-            d={CORNER_BRACKETS}
-            fill="none"
-            stroke={colors.accent}
-            strokeWidth={1.2}
-            strokeLinecap="round"
-          />
-        </Svg>
+        <View style={styles.guide}>
+          <Svg viewBox="0 0 100 100" width="100%" height="100%">
+            <Path
+              d={CORNER_BRACKETS}
+              fill="none"
+              stroke={colors.accent}
+              strokeWidth={1.2}
+              strokeLinecap="round"
+            />
+          </Svg>
+        </View>
       </View>
       <Text align="center">{t('capture.framingHint')}</Text>
     </View>
@@ -44,5 +46,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
   },
-  guide: { position: 'absolute', pointerEvents: 'none' },
+  // On iOS an `Svg` ignores `pointerEvents`, so a view applies it.
+  guide: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 }));

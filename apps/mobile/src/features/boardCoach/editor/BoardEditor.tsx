@@ -84,7 +84,14 @@ export function BoardEditor({
       renderPhotoCrop={renderPhotoCrop}
     />
   ) : (
-    <Button label={t('editor.submit')} onPress={submitBoard} />
+    <>
+      <ReviewNotice
+        unknownBlanks={unknownBlanks}
+        uncertainSquares={uncertainSquares}
+        onSelectSquare={selectSquare}
+      />
+      <Button label={t('editor.submit')} onPress={submitBoard} />
+    </>
   );
 
   return (
@@ -106,11 +113,6 @@ export function BoardEditor({
         />
         {!run && (
           <>
-            <ReviewNotice
-              unknownBlanks={unknownBlanks}
-              uncertainSquares={uncertainSquares}
-              onSelectSquare={selectSquare}
-            />
             {warnings.map(({ message }) => (
               <Notice key={message} message={message} />
             ))}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Game } from '../../../database/games';
 import { HeaderItem } from '../../../navigation/HeaderItem';
 import { Chip } from '../../../ui/controls/Chip';
+import { useIsCompact } from '../../../ui/theme/useIsCompact';
 import { RuleSetSheet } from '../../../widgets/RuleSetSheet';
 
 interface RuleSetChipProps {
@@ -17,6 +18,7 @@ interface RuleSetChipProps {
 /** The header control for a game's rule set. Choosing another one discards a scanned layout. */
 export function RuleSetChip({ game, ruleSet, onChange }: RuleSetChipProps): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const [isOpen, setIsOpen] = useState(false);
   const name = t(`ruleSets.names.${ruleSet.id}`);
 
@@ -26,7 +28,7 @@ export function RuleSetChip({ game, ruleSet, onChange }: RuleSetChipProps): Reac
         <Chip
           label={name}
           accessibilityLabel={`${t('ruleSets.title')}: ${name}`}
-          trailingIcon={ChevronDown}
+          trailingIcon={isCompact ? undefined : ChevronDown}
           onPress={() => setIsOpen(true)}
         />
       </HeaderItem>

@@ -14,6 +14,7 @@ import { StateView } from '../../../ui/feedback/StateView';
 import { PinnedArea } from '../../../ui/layout/PinnedArea';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScrollArea } from '../../../ui/layout/ScrollArea';
+import { useIsCompact } from '../../../ui/theme/useIsCompact';
 import { Board } from '../board/Board';
 import { useBoardSize } from '../board/useBoardSize';
 import { getGameRackFormat } from '../gameRules';
@@ -23,7 +24,7 @@ import { PlayList } from './PlayList';
 import { describeTiles } from './playText';
 import { PlayToolbar } from './PlayToolbar';
 
-const MAX_BOARD_HEIGHT_FRACTION = 0.445;
+const BOARD_HEIGHT_FRACTIONS = { regular: 0.445, compact: 0.4 };
 const INITIAL_SELECTION = { playIndex: 0, revealedHintCount: 0 };
 
 export function AnalysisView({ analysis }: { analysis: GameAnalysis }): ReactNode {
@@ -31,7 +32,7 @@ export function AnalysisView({ analysis }: { analysis: GameAnalysis }): ReactNod
   const navigation = useAppNavigation();
   const runWrite = useDatabaseWrite();
   const { showsOnlyPlayHints } = useSettings();
-  const boardSize = useBoardSize(MAX_BOARD_HEIGHT_FRACTION);
+  const boardSize = useBoardSize(BOARD_HEIGHT_FRACTIONS[useIsCompact() ? 'compact' : 'regular']);
   const [selection, setSelection] = useState({ ...INITIAL_SELECTION, analysis });
   // A selection applies only to the analysis in which it was made.
   const { playIndex, revealedHintCount } =
