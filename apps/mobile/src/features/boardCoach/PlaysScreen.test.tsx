@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { parseGrid } from '@word-finder/engine/board';
+import { BackHandler } from 'react-native';
 
 import { createTestServices } from '../../../test/createTestServices';
 import { createTestGame } from '../../../test/games';
@@ -10,7 +11,7 @@ import { saveGame } from '../../database/games';
 async function renderPlays(gameOverrides = {}, settings = {}) {
   const services = await createTestServices({
     words: ['CAT', 'CATS'],
-    wordsByDictionary: { 'en-family-casual': ['SCAT'] },
+    wordsByDictionary: { 'en-family-casual': ['SCAT'], 'en-us-casual': ['CATS', 'SCAT'] },
     settings,
   });
   const game = createTestGame('CAT', { rack: 'SQ', ...gameOverrides });
@@ -31,6 +32,20 @@ test('opens the selected play to its score breakdown', async () => {
   await pressControl(/^CATS/);
 
   expect(screen.getByText('3 + 1 + 1 + 1')).toBeOnTheScreen();
+});
+
+test('keeps the selected play after Word Detail closes', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderPlays({}, { dictionaryId: 'en-us-casual' });
+  await pressControl(/^SCAT/);
+  await pressControl(/^SCAT/);
+  await pressControl(/1 \+ 3 \+ 1 \+ 1/);
+  await screen.findByText(/^Valid in/);
+
+  await act(() => void addBackListener.mock.lastCall[1]());
+  await pressControl('I played this');
+
+  expect(screen.getByLabelText('Board: SCAT, G8 across')).toBeOnTheScreen();
 });
 
 test('saves the played word and the leftover tiles', async () => {
