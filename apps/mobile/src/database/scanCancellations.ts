@@ -1,7 +1,7 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { ScanResponse } from '@word-finder/contract';
 
-import { defineTable } from './defineTable';
+import { defineTable, type Operation } from './defineTable';
 
 /** An abandoned scan request whose charge, if it has one, the server must void. */
 interface ScanCancellation {
@@ -31,4 +31,8 @@ export async function getDeliveredResponse(
     cancellations.find(({ deliveredResponse }) => deliveredResponse !== null)?.deliveredResponse ??
     null
   );
+}
+
+export function prepareCancellationsDelete(scanId: string): Operation {
+  return scanCancellationsTable.prepareDelete(Q.where('scanId', scanId));
 }

@@ -12,12 +12,14 @@ import { createTestServices } from '../../../../test/createTestServices';
 import { createTestGame } from '../../../../test/games';
 import { boardScansTable } from '../../../database/boardScans';
 import { gamesTable } from '../../../database/games';
+import { scanCancellationsTable } from '../../../database/scanCancellations';
 import { ApiError } from '../../../services/apiClient';
 import { sendPendingCancellations } from '../../../services/sendPendingCancellations';
 import { scanMachine } from './scanMachine';
 import { createScan, deleteScan } from './scanStorage';
 
 const REVIEWING = { analysing: 'reviewing' };
+const DELIVERED_RESPONSE = { ...createScanResponse(), outcome: 'delivered' };
 
 /** Lets the queued database writes, and the steps that follow each, finish. */
 async function flushWrites({ database }) {
@@ -61,6 +63,10 @@ async function startScan(coachApi = {}) {
 
 function getRequestIds({ coachApi }) {
   return coachApi.scanBoard.mock.calls.map(([request]) => request.requestId);
+}
+
+function simulateFullDisk({ database }) {
+  jest.spyOn(database.adapter, 'batch').mockRejectedValue(new Error('database or disk is full'));
 }
 
 afterEach(() => onlineManager.setOnline(true));
@@ -148,12 +154,51 @@ test('sends no further scan before a pending cancellation succeeds', async () =>
 test('shows the board if the server delivers it instead of a refund', async () => {
   const { clock, services } = await startScan({
     scanBoard: createHangingRequest(),
-    cancelScan: async () => ({ ...createScanResponse(), outcome: 'delivered' }),
+    cancelScan: async () => DELIVERED_RESPONSE,
   });
 
   clock.increment(SCAN_TIMEOUT_MS);
 
   expect(await getSavedScan(services)).toMatchObject({ status: 'analysing', usedCredit: 'free' });
+});
+
+test('shows a board that was delivered in the background without another request', async () => {
+  const { actor, services } = await startScan({
+    scanBoard: createFailingRequest('internal_error'),
+    cancelScan: createFailingRequest('network'),
+  });
+  actor.stop();
+  services.coachApi.cancelScan.mockResolvedValueOnce(DELIVERED_RESPONSE);
+  await sendPendingCancellations(services);
+
+  const resumed = await resumeScan(services);
+
+  expect(resumed.actor.getSnapshot().value).toEqual(REVIEWING);
+});
+
+test('deletes the delivered response of a confirmed scan', async () => {
+  const { actor, services } = await startScan({
+    scanBoard: createFailingRequest('internal_error'),
+    cancelScan: async () => DELIVERED_RESPONSE,
+  });
+
+  actor.send({ type: 'CONFIRM' });
+  await flushWrites(services);
+
+  expect(await scanCancellationsTable.getRows(services.database)).toEqual([]);
+});
+
+test('shows a charged board even if the disk fills during the upload', async () => {
+  let resolveScan;
+  const { actor, services } = await startScan({
+    scanBoard: () => new Promise((resolve) => (resolveScan = resolve)),
+  });
+  simulateFullDisk(services);
+
+  resolveScan(createScanResponse());
+  await flushWrites(services);
+
+  expect(actor.getSnapshot().value).toEqual(REVIEWING);
 });
 
 test('resumes an interrupted upload with the same requestId', async () => {
@@ -208,9 +253,7 @@ test('deletes the photo of a confirmed scan', async () => {
 
 test('returns to the review if the game cannot be saved', async () => {
   const { actor, services } = await startScan();
-  jest
-    .spyOn(services.database.adapter, 'batch')
-    .mockRejectedValue(new Error('database or disk is full'));
+  simulateFullDisk(services);
 
   actor.send({ type: 'CONFIRM' });
   await flushWrites(services);

@@ -64,7 +64,8 @@ export async function uploadScan(
       return deliveredResponse;
     }
     const response = await coachApi.scanBoard(request, signal);
-    await saveBalance(database, response.balance);
+    // The credit is spent, so a failed cache write must not discard `response`.
+    await saveBalance(database, response.balance).catch(() => undefined);
     return response;
   }
 

@@ -4,7 +4,11 @@ import { v4 as createUuid } from 'uuid';
 import { boardScansTable, saveScan, type BoardScan } from '../../../database/boardScans';
 import { writeBatch, type Operation } from '../../../database/defineTable';
 import { gamesTable, type Game } from '../../../database/games';
-import { scanCancellationsTable } from '../../../database/scanCancellations';
+import {
+  getDeliveredResponse,
+  prepareCancellationsDelete,
+  scanCancellationsTable,
+} from '../../../database/scanCancellations';
 import type { Photo } from '../../../services/camera';
 import type { Services } from '../../../services/services';
 import { writeFileWithRow } from '../../../services/writeFileWithRow';
@@ -43,11 +47,12 @@ function prepareCancellation({ id: scanId, requestId, corners }: BoardScan): Ope
     : [];
 }
 
+/** Also saves the cancellation of `scan`, unless that would overwrite a delivered response. */
 export function saveFailedScan({ database }: Services, scan: BoardScan): Promise<void> {
-  return writeBatch(database, () => [
-    boardScansTable.prepareSave(scan),
-    ...prepareCancellation(scan),
-  ]);
+  return writeBatch(database, async () => {
+    const isDelivered = (await getDeliveredResponse(database, scan.id)) !== null;
+    return [boardScansTable.prepareSave(scan), ...(isDelivered ? [] : prepareCancellation(scan))];
+  });
 }
 
 /** Saves the game of `scan`. The photo is deleted first, so that an interruption cannot orphan it. */
@@ -57,6 +62,7 @@ export async function finishScan({ database, files }: Services, scan: BoardScan)
   await writeBatch(database, () => [
     gamesTable.prepareSave({ ...scan.game, updatedAt: Date.now() }),
     boardScansTable.prepareSave({ ...scan, status: 'done' }),
+    prepareCancellationsDelete(scan.id),
   ]);
 }
 
