@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createTestCamera } from '../../../test/camera.fake';
 import { createFailingRequest } from '../../../test/coachApi.fake';
+import { createTestGame } from '../../../test/games';
 import { enterText, pressControl, renderScreen, restartApp } from '../../../test/renderScreen';
 import { createMemoryFileStore } from '../../../test/storage.fake';
+import { saveGame } from '../../database/games';
 
 const READ_BOARD_LABEL = 'Board: CAT, H8 across';
 
@@ -87,6 +89,53 @@ test('offers a photo that was saved offline on Home', async () => {
   await pressControl(/Photo not read yet/);
 
   expect(await screen.findByLabelText(READ_BOARD_LABEL)).toBeOnTheScreen();
+});
+
+test('keeps the turns that were played after a saved photo was taken', async () => {
+  const services = await renderScreen('boardCoach', {
+    params: { game: createTestGame('CAT') },
+    isOnline: false,
+  });
+  await takePhoto();
+  await pressControl('Come back later');
+  await act(() => saveGame(services.database, createTestGame('CATS')));
+
+  await services.device.setOnline(true);
+  await pressControl(/Photo not read yet/);
+  await pressControl('Find best plays');
+  await screen.findByText('Add your tiles');
+  await restartApp(services, 'games');
+
+  expect(await screen.findByRole('button', { name: /^CATS/ })).toBeOnTheScreen();
+});
+
+test('resumes a saved photo in the dictionary that was active when it was taken', async () => {
+  const services = await renderScreen('boardCoach', {
+    params: { game: createTestGame('CAT', { dictionaryId: 'en-tournament' }) },
+    settings: { dictionaryId: 'es-tournament' },
+  });
+  await takePhoto();
+  await screen.findByLabelText(READ_BOARD_LABEL);
+
+  await restartApp(services, 'home');
+  await pressControl(/Board ready to check/);
+
+  expect(await screen.findByLabelText(READ_BOARD_LABEL)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Dictionary: Español/ })).toBeOnTheScreen();
+});
+
+test('ignores a second tap while the photo library is open', async () => {
+  let resolvePhoto;
+  const pickPhoto = jest.fn(() => new Promise((resolve) => (resolvePhoto = resolve)));
+  await renderScreen('boardCoach', { services: { photoLibrary: { pickPhoto } } });
+  await screen.findByText('Fit all four corners in the frame');
+  await pressControl('Photos');
+  await screen.findByRole('button', { name: 'Take photo', disabled: true });
+
+  await pressControl('Photos');
+  await act(async () => resolvePhoto(null));
+
+  expect(pickPhoto).toHaveBeenCalledTimes(1);
 });
 
 test.each([

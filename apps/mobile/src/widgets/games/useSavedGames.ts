@@ -2,6 +2,7 @@ import { findBoardWords } from '@word-finder/engine/board';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { combineLatest } from 'rxjs';
+import { v4 as createUuid } from 'uuid';
 
 import { observeUnfinishedScans, type BoardScan } from '../../database/boardScans';
 import { observeGames, type Game } from '../../database/games';
@@ -37,6 +38,15 @@ export function getEntryTitle(entry: SavedEntry, t: TFunction): string {
   return words.slice(0, TITLE_WORD_COUNT).join(', ') || t('board.empty');
 }
 
+/** Assigns `scan` to a new game if its own was changed after the photo, so that no turn is lost. */
+function detachOutdatedScan(scan: BoardScan, games: readonly Game[]): BoardScan {
+  if (!games.some(({ id, updatedAt }) => id === scan.gameId && updatedAt > scan.createdAt)) {
+    return scan;
+  }
+  const gameId = createUuid();
+  return { ...scan, gameId, game: { ...scan.game, id: gameId } };
+}
+
 /** Returns `undefined` until the database is read. */
 export function useSavedGames(): SavedGames | undefined {
   const { database } = useServices();
@@ -53,7 +63,7 @@ export function useSavedGames(): SavedGames | undefined {
   async function openEntry(entry: SavedEntry): Promise<void> {
     await activateDictionary((isScan(entry) ? entry.game : entry).dictionaryId);
     if (isScan(entry)) {
-      navigation.navigate('scan', { scan: entry });
+      navigation.navigate('scan', { scan: detachOutdatedScan(entry, entries?.games ?? []) });
     } else {
       navigation.navigate('plays', { gameId: entry.id });
     }

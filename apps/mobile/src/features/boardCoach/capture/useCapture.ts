@@ -31,7 +31,9 @@ export function useCapture(savedGame: Game | undefined): Capture {
   const showToast = useShowToast();
 
   async function getGame(): Promise<Game> {
-    return savedGame ?? createGame(services.database, dictionary.id, ruleSet);
+    return savedGame
+      ? { ...savedGame, dictionaryId: dictionary.id }
+      : createGame(services.database, dictionary.id, ruleSet);
   }
 
   const { isPending, mutate } = useMutation({
@@ -46,10 +48,10 @@ export function useCapture(savedGame: Game | undefined): Capture {
   return {
     isCapturing: isPending,
     scanPhoto(getPhoto) {
-      if (canScan) {
-        mutate(getPhoto, { onSuccess: (scan) => scan && navigation.replace('scan', { scan }) });
-      } else {
+      if (!canScan) {
         navigation.navigate('paywall');
+      } else if (!isPending) {
+        mutate(getPhoto, { onSuccess: (scan) => scan && navigation.replace('scan', { scan }) });
       }
     },
     typeBoard: async () => navigation.replace('boardEditor', { game: await getGame() }),
