@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import type { AdStatus } from '../services/ads';
 import { SUPPORT_EMAIL } from '../services/links';
 import { useShowToast } from '../ui/overlays/ToastProvider';
+import { useHasBalanceSyncSettled } from './balanceSync';
 import { useIsSubscriber } from './entitlement';
 import { useServices } from './services';
 import { useSettings } from './settings';
@@ -13,11 +14,13 @@ import { useSettings } from './settings';
 export function useAdStatus(): AdStatus | undefined {
   const { ads } = useServices();
   const isSubscriber = useIsSubscriber();
+  // After a reinstall or an expired cache, only the sync shows that the player is a subscriber.
+  const hasSyncSettled = useHasBalanceSyncSettled();
   const hasConsent = useSettings().adConsent === 'granted';
   const { data } = useQuery({
     queryKey: ['adStatus', hasConsent],
     queryFn: () => ads.startAds({ hasConsent }),
-    enabled: !isSubscriber,
+    enabled: hasSyncSettled && !isSubscriber,
     staleTime: Infinity,
   });
 

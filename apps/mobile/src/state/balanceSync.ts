@@ -1,4 +1,4 @@
-import { useQuery, type QueryClient } from '@tanstack/react-query';
+import { useQuery, type QueryClient, type UseQueryOptions } from '@tanstack/react-query';
 import type { Balance } from '@word-finder/contract';
 import { useEffect } from 'react';
 
@@ -18,23 +18,32 @@ async function syncBalance(services: Services): Promise<Balance> {
   return balance;
 }
 
+function useSyncQueryOptions(): UseQueryOptions<Balance> {
+  const services = useServices();
+  const date = getLocalDate(useCurrentTime());
+
+  return { queryKey: [QUERY_NAME, date], queryFn: () => syncBalance(services), retry: false };
+}
+
 /**
  * Sends pending refunds and purchases and refreshes the cached balance: at launch, on returning to
  * the foreground, on reconnecting, at local midnight, and periodically after a failure.
  */
 export function useBalanceSync(): void {
-  const services = useServices();
-  const date = getLocalDate(useCurrentTime());
+  const { billing } = useServices();
 
-  useEffect(() => services.billing.watchPurchases(), [services]);
+  useEffect(() => billing.watchPurchases(), [billing]);
 
   useQuery({
-    queryKey: [QUERY_NAME, date],
-    queryFn: () => syncBalance(services),
-    retry: false,
+    ...useSyncQueryOptions(),
     refetchInterval: ({ state }) => state.status === 'error' && RETRY_INTERVAL_MS,
     notifyOnChangeProps: [],
   });
+}
+
+/** Returns whether today's first sync since launch has succeeded or failed. */
+export function useHasBalanceSyncSettled(): boolean {
+  return useQuery({ ...useSyncQueryOptions(), enabled: false }).isFetched;
 }
 
 export function requestBalanceSync(queryClient: QueryClient): void {

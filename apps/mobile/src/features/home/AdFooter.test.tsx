@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeAds } from '../../../dev/ads.fake';
+import { createHangingRequest } from '../../../test/coachApi.fake';
 import { renderScreen } from '../../../test/renderScreen';
 
 async function renderHome({ hasFill = true, ...options } = {}) {
@@ -30,11 +31,17 @@ test.each([
 ])('starts ads with adConsent %s as hasConsent %s', async (adConsent, hasConsent) => {
   const startAds = await renderHome({ settings: { adConsent } });
 
-  expect(startAds).toHaveBeenCalledWith({ hasConsent });
+  await waitFor(() => expect(startAds).toHaveBeenCalledWith({ hasConsent }));
 });
 
 test('never starts the ad SDK for a subscriber', async () => {
   const startAds = await renderHome({ isSubscriber: true });
+
+  expect(startAds).not.toHaveBeenCalled();
+});
+
+test('does not start the ad SDK while the first balance refresh is pending', async () => {
+  const startAds = await renderHome({ billing: { getEntitlement: createHangingRequest() } });
 
   expect(startAds).not.toHaveBeenCalled();
 });
