@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { createBalance, createFakeBilling } from '../../../test/billing.fake';
 import { createFailingRequest, PARSE_RESPONSE } from '../../../test/coachApi.fake';
 import { enterText, pressControl, renderScreen } from '../../../test/renderScreen';
 import { expectListedWords } from '../../../test/results';
@@ -58,8 +59,7 @@ test('updates the results when a filter is edited', async () => {
 });
 
 test('adds a filter without a connection', async () => {
-  await submitRequest({ isOnline: false });
-  await pressControl('Use filters instead');
+  await renderScreen('ask', { words: ['JOKING', 'SING'], isSubscriber: true, isOnline: false });
 
   await pressControl('Add filter');
   await pressControl('Letter at');
@@ -67,6 +67,17 @@ test('adds a filter without a connection', async () => {
   await pressControl('Done');
 
   await expectListedWords(['SING']);
+});
+
+test('ignores the response to a dismissed request', async () => {
+  const parseRequest = jest.fn(async () => PARSE_RESPONSE);
+  const { device } = await submitRequest({ parseRequest, isOnline: false });
+  await pressControl('Use filters instead');
+
+  await device.setOnline(true);
+  await waitFor(() => expect(parseRequest).toHaveBeenCalled());
+
+  expect(screen.getByText('Try asking')).toBeOnTheScreen();
 });
 
 test('sends a paused request when the connection returns', async () => {
@@ -95,6 +106,28 @@ test.each([
   await submitRequest({ parseRequest: createFailingRequest(code) });
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('returns to the filters when the text of a failed request is edited', async () => {
+  await submitRequest({ parseRequest: createFailingRequest('network') });
+  await screen.findByText('Couldn’t read your request');
+
+  await enterText(INPUT_LABEL, '');
+
+  expect(await screen.findByRole('button', { name: 'Add filter' })).toBeOnTheScreen();
+});
+
+test('locks Ask when the server reports that the cached subscription has ended', async () => {
+  const { billing, database } = await renderScreen('ask', {
+    isSubscriber: true,
+    coachApi: { parseRequest: createFailingRequest('subscription_required') },
+  });
+  await enterText(INPUT_LABEL, 'palindromes');
+  Object.assign(billing, createFakeBilling(database, createBalance({ subscriptionActive: false })));
+
+  await pressControl('Search');
+
+  expect(await screen.findByText('Search in your own words')).toBeOnTheScreen();
 });
 
 test('keeps an overlong request and names the limit', async () => {

@@ -1,10 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { MAX_PARSE_TEXT_LENGTH } from '@word-finder/contract';
 import { parseRack } from '@word-finder/engine/rules';
 import { useMemo, useState } from 'react';
 
 import type { QueryInput } from '../../database/queries';
 import { ApiError, type ApiFailure } from '../../services/apiClient';
+import { requestBalanceSync } from '../../state/balanceSync';
 import { useDictionary } from '../../state/dictionaries';
 import { useServices } from '../../state/services';
 import { useRecordQuery } from '../../state/useRecordQuery';
@@ -27,6 +28,7 @@ export interface Ask {
   rack: string;
   filterList: FilterList;
   search: Search<FilteredResult>;
+  /** Also dismisses a failed request. */
   setText(text: string): void;
   setRack(rack: string): void;
   submitText(text: string): void;
@@ -48,6 +50,7 @@ function getProblem(error: Error): AskProblem {
 
 export function useAsk(initialInput?: QueryInput): Ask {
   const { coachApi } = useServices();
+  const queryClient = useQueryClient();
   const { language } = useDictionary();
   const [text, setText] = useState(initialInput?.text ?? '');
   const [parsedText, setParsedText] = useState(text);
@@ -59,6 +62,12 @@ export function useAsk(initialInput?: QueryInput): Ask {
     mutationFn: (requestText: string) => coachApi.parseRequest({ text: requestText, language }),
     retry: (failureCount, error) =>
       failureCount === 0 && ['busy', 'failed'].includes(getProblem(error)),
+    onError(error) {
+      // With the outdated cache, the Paywall would offer nothing to buy.
+      if (getProblem(error) === 'subscriptionRequired') {
+        requestBalanceSync(queryClient);
+      }
+    },
   });
 
   const query = useMemo(() => {
@@ -99,7 +108,12 @@ export function useAsk(initialInput?: QueryInput): Ask {
     rack,
     filterList,
     search: useSearch(query, runFilteredSearch),
-    setText,
+    setText(newText) {
+      setText(newText);
+      if (request.isError) {
+        request.reset();
+      }
+    },
     setRack,
     submitText,
     cancelRequest: request.reset,

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { createFailingRequest, createHangingRequest } from '../../../test/coachApi.fake';
+import { createFailingRequest } from '../../../test/coachApi.fake';
 import { pressControl, renderScreen } from '../../../test/renderScreen';
 import { createTestSpeech } from '../../../test/speech.fake';
 
@@ -43,11 +43,13 @@ test.each([
 });
 
 test('ignores a second tap during a purchase', async () => {
-  const purchaseProduct = createHangingRequest();
+  let resolvePurchase;
+  const purchaseProduct = jest.fn(() => new Promise((resolve) => (resolvePurchase = resolve)));
   await renderScreen('paywall', { billing: { purchaseProduct } });
   await pressControl(SUBSCRIBE_LABEL);
 
   await pressControl('Waiting for the store…');
+  await act(async () => resolvePurchase({ status: 'cancelled' }));
 
   expect(purchaseProduct).toHaveBeenCalledTimes(1);
 });
