@@ -5,7 +5,7 @@ import { map, type Observable } from 'rxjs';
 
 import { boardScansTable } from './boardScans';
 import { coachPlaysTable } from './coachPlays';
-import { defineTable, writeBatch } from './defineTable';
+import { defineTable, writeBatch, type Operation } from './defineTable';
 
 export interface Game {
   id: string;
@@ -51,4 +51,14 @@ export function deleteGame(database: Database, id: string): Promise<void> {
     coachPlaysTable.prepareDelete(Q.where('gameId', id)),
     boardScansTable.prepareDelete(Q.where('gameId', id), Q.where('status', 'done')),
   ]);
+}
+
+/** Returns the operations that assign the games of `sourceId` to the dictionary `targetId`. */
+export async function prepareGamesMove(
+  database: Database,
+  sourceId: string,
+  targetId: string,
+): Promise<Operation[]> {
+  const games = await gamesTable.getRows(database, Q.where('dictionaryId', sourceId));
+  return games.map((game) => gamesTable.prepareSave({ ...game, dictionaryId: targetId }));
 }

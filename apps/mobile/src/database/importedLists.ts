@@ -4,6 +4,7 @@ import type { Observable } from 'rxjs';
 
 import { defineTable, writeBatch } from './defineTable';
 import { prepareFavoritesMove } from './favorites';
+import { prepareGamesMove } from './games';
 
 /** A player's own word list. Its compiled lexicon is a file in the `FileStore`. */
 export interface ImportedList {
@@ -29,7 +30,7 @@ export function saveImportedList(database: Database, list: ImportedList): Promis
   return writeBatch(database, () => [importedListsTable.prepareSave(list)]);
 }
 
-/** Deletes the list `id` and assigns its favorites to the dictionary `replacementId`. */
+/** Deletes the list `id` and assigns its favorites and games to the dictionary `replacementId`. */
 export function deleteImportedList(
   database: Database,
   id: string,
@@ -38,5 +39,6 @@ export function deleteImportedList(
   return writeBatch(database, async () => [
     importedListsTable.prepareDeleteById(id),
     ...(await prepareFavoritesMove(database, id, replacementId)),
+    ...(await prepareGamesMove(database, id, replacementId)),
   ]);
 }

@@ -79,6 +79,20 @@ test('leaves no file if the database write fails', async () => {
   expect(storedFiles.size).toBe(0);
 });
 
+test('leaves no list if the import is cancelled while its file is written', async () => {
+  const { services } = await chooseFile('zo');
+  let resolveWrite;
+  services.files.writeBase64 = () => new Promise((resolve) => (resolveWrite = resolve));
+  await pressControl('Import list');
+  await waitFor(() => expect(resolveWrite).toBeDefined());
+
+  await pressControl('Cancel');
+  await act(async () => resolveWrite());
+  await restartApp(services, 'home');
+
+  expect(await importedListsTable.getRows(services.database)).toEqual([]);
+});
+
 test('deletes the file of a deleted list', async () => {
   const { storedFiles } = await importAndDeleteList();
 

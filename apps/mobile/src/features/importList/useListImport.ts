@@ -67,9 +67,10 @@ export function useListImport(): ListImport {
       wordCount,
       createdAt: Date.now(),
     };
-    await writeFileWithRow(services.files, getLexiconPath(list.id), btoa(file), () =>
-      saveImportedList(services.database, list),
-    );
+    await writeFileWithRow(services.files, getLexiconPath(list.id), btoa(file), () => {
+      signal.throwIfAborted();
+      return saveImportedList(services.database, list);
+    });
     return { list, skippedLineCount };
   }
 
