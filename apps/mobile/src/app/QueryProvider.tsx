@@ -9,9 +9,14 @@ import { AppState } from 'react-native';
 
 import { useServices } from '../state/services';
 
+/** react-query restarts this timer while an unobserved mutation is pending, so 0 would busy-loop. */
+const MUTATION_GC_TIME_MS = 500;
+
 function createQueryClient(): QueryClient {
   // The database is the cache of anything durable, so an unobserved result is dropped at once.
-  return new QueryClient({ defaultOptions: { queries: { gcTime: 0 }, mutations: { gcTime: 0 } } });
+  return new QueryClient({
+    defaultOptions: { queries: { gcTime: 0 }, mutations: { gcTime: MUTATION_GC_TIME_MS } },
+  });
 }
 
 /** Provides react-query, connected to the device's network and foreground states. */

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactNode } from 'react';
@@ -7,6 +8,7 @@ import type { BoardScan } from '../../database/boardScans';
 import { observeBestPlays } from '../../database/coachPlays';
 import { deleteGame, saveGame, type Game } from '../../database/games';
 import type { ScreenProps } from '../../navigation/routes';
+import { requestBalanceSync } from '../../state/balanceSync';
 import { useServices } from '../../state/services';
 import { useSettings } from '../../state/settings';
 import { useDatabaseWrite } from '../../state/useDatabaseWrite';
@@ -31,6 +33,7 @@ import { deleteScan } from './scan/scanStorage';
 export function GamesScreen({ navigation }: ScreenProps<'games'>): ReactNode {
   const { t, i18n } = useTranslation();
   const services = useServices();
+  const queryClient = useQueryClient();
   const { showsOnlyPlayHints } = useSettings();
   const runWrite = useDatabaseWrite();
   const showToast = useShowToast();
@@ -60,14 +63,17 @@ export function GamesScreen({ navigation }: ScreenProps<'games'>): ReactNode {
     }
   }
 
+  async function deleteAndRefund(scan: BoardScan): Promise<void> {
+    await runWrite(() => deleteScan(services, scan));
+    requestBalanceSync(queryClient);
+  }
+
   function renderEntry(entry: Game | BoardScan): ReactNode {
     return (
       <SwipeToDelete
         key={entry.id}
         onPress={() => savedGames?.openEntry(entry)}
-        onDelete={() =>
-          isScan(entry) ? runWrite(() => deleteScan(services, entry)) : deleteWithUndo(entry)
-        }
+        onDelete={() => (isScan(entry) ? deleteAndRefund(entry) : deleteWithUndo(entry))}
       >
         {(rowProps) => (
           <LinkRow

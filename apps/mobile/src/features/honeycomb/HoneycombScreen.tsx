@@ -15,7 +15,6 @@ import { useSearch, type SearchContext } from '../../state/useSearch';
 import { Notice } from '../../ui/feedback/Notice';
 import { PinnedArea } from '../../ui/layout/PinnedArea';
 import { Screen } from '../../ui/layout/Screen';
-import { HintModeControl } from '../../widgets/HintModeControl';
 import { SearchResults } from '../../widgets/results/SearchResults';
 import { ToolIntro } from '../../widgets/results/ToolIntro';
 import { PuzzleInput } from './PuzzleInput';
@@ -70,7 +69,7 @@ export function HoneycombScreen({
         search={search}
         idleState={
           <>
-            {tool === 'honeycomb' && <HintModeControl setting="showsOnlyHoneycombHints" />}
+            {tool === 'honeycomb' && <HintModeControl />}
             <ToolIntro tool={tool} onSelectExample={handleChangeText} />
           </>
         }

@@ -9,7 +9,6 @@ import { Notice } from '../../ui/feedback/Notice';
 import { ScrollArea } from '../../ui/layout/ScrollArea';
 import { CardList } from '../../ui/lists/CardList';
 import { SPACING } from '../../ui/theme/tokens';
-import { HintModeControl } from '../../widgets/HintModeControl';
 import { NoResults } from '../../widgets/results/SearchResults';
 import { WordRow } from '../../widgets/results/WordRow';
 import { LengthGrid } from './LengthGrid';
@@ -32,6 +31,7 @@ export function PuzzleResults({ result, offersHints }: PuzzleResultsProps): Reac
       <WordRow
         word={word}
         score={points}
+        isPuzzleScore
         badge={isPangram ? pangramLabel : undefined}
         badgeIcon={Star}
       />
@@ -45,7 +45,7 @@ export function PuzzleResults({ result, offersHints }: PuzzleResultsProps): Reac
   const summary = (
     <>
       <PuzzleTotals totals={result.totals} />
-      {offersHints && <HintModeControl setting="showsOnlyHoneycombHints" />}
+      {offersHints && <HintModeControl />}
       {result.isCapped && (
         <Notice tone="info" message={t('honeycomb.capped', { limit: result.words.length })} />
       )}

@@ -10,7 +10,9 @@ import { createStyles } from '../theme/createStyles';
 import { SPACING } from '../theme/tokens';
 import type { ListRowProps } from './ListRow';
 
-type RowProps = Pick<ListRowProps, 'accessibilityActions' | 'onAccessibilityAction' | 'onPress'>;
+type RowProps = Required<
+  Pick<ListRowProps, 'accessibilityActions' | 'onAccessibilityAction' | 'onPress'>
+>;
 
 interface SwipeToDeleteProps {
   /** Not called for the touch that opens or closes the row. */

@@ -16,6 +16,8 @@ import { useDefinition } from './useDefinition';
 interface WordRowProps {
   word: string;
   score: number;
+  /** A puzzle's own points are not passed to Word Detail, which shows tile values. */
+  isPuzzleScore?: boolean;
   blankPositions?: readonly number[];
   boardPositions?: readonly number[];
   badge?: string;
@@ -29,6 +31,7 @@ const GLOSS_PLACEHOLDER = '\u00a0';
 export const WordRow = memo(function WordRow({
   word,
   score,
+  isPuzzleScore = false,
   blankPositions = [],
   boardPositions,
   badge,
@@ -52,7 +55,9 @@ export const WordRow = memo(function WordRow({
   return (
     <ListRow
       aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={() => openWordDetail({ word, score, blankPositions })}
+      onPress={() =>
+        openWordDetail({ word, score: isPuzzleScore ? undefined : score, blankPositions })
+      }
     >
       <Column fills>
         <Row gap="sm" wraps>

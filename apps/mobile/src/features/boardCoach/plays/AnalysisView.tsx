@@ -39,7 +39,8 @@ export function AnalysisView({ analysis }: { analysis: GameAnalysis }): ReactNod
     selection.analysis === analysis ? selection : INITIAL_SELECTION;
   const { game, ruleSet, plays, exchange } = analysis;
   const play = plays.at(showsOnlyPlayHints ? 0 : playIndex);
-  const isHidden = showsOnlyPlayHints && revealedHintCount < PLAY_HINT_COUNTS.play;
+  const isHidden =
+    play !== undefined && showsOnlyPlayHints && revealedHintCount < PLAY_HINT_COUNTS.play;
   const showsStartSquare = isHidden && revealedHintCount >= PLAY_HINT_COUNTS.position;
 
   async function finishTurn(placements: Placement[], leave: Tile[]): Promise<void> {
