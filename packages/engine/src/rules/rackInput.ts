@@ -19,7 +19,7 @@ export interface ParsedRack {
   notices: RackNotice[];
 }
 
-const SEPARATORS = /[\s,]+/;
+export const SEPARATORS = /[\s,]+/g;
 
 /**
  * Converts typed or pasted `text` to tiles. `?` and `#` are blanks. Whitespace and commas

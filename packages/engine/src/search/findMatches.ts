@@ -45,7 +45,8 @@ export function findMatches(
     index,
     root: joinsDigraphs ? lexicon.alphabeticalTileRoot : lexicon.letterRoot,
     automaton: createAutomaton(criteria, lexicon.symbols),
-    acceptsWord: (word) => predicates.length === 0 || predicates.every((accepts) => accepts(word)),
+    acceptsWord: (word) =>
+      predicates.length === 0 || predicates.every((predicate) => predicate(word)),
     ranking: createRanking(index, order, includesOffensive),
     // One match beyond `limit` shows that the list is capped.
     matches: new TopMatches(limit + 1),

@@ -3,12 +3,18 @@ import { LANGUAGES } from '../rules/languages';
 import { getRuleSet } from '../rules/ruleSets';
 import { findWords } from './findWords';
 
-function searchEntries(entries, query, language = 'en') {
-  return findWords(createLexicon(entries, language), getRuleSet('classic', language), query);
+function searchEntries(entries, query, language = 'en', options = {}) {
+  return findWords(
+    createLexicon(entries, language),
+    getRuleSet('classic', language),
+    query,
+    options,
+  );
 }
 
-function listScores(entries, query, language) {
-  return searchEntries(entries, query, language).words.map(({ word, score }) => `${word} ${score}`);
+function listScores(entries, query, language, options) {
+  const { words } = searchEntries(entries, query, language, options);
+  return words.map(({ word, score }) => `${word} ${score}`);
 }
 
 test('assigns a blank to the letter that the rack lacks, for no points', () => {
@@ -97,6 +103,27 @@ test('ranks all matches before it caps them at 2,000', () => {
   });
 
   expect([words[0].word, words.length, isCapped]).toEqual(['ZQQ', 2000, true]);
+});
+
+test('finds a bingo after words that use every real tile have filled the list', () => {
+  const entries = ['RETAIN', 'RETINA', 'TRAINER'];
+
+  expect(listScores(entries, { rack: [...'RETINA#'] }, 'en', { limit: 1 })).toEqual(['TRAINER 56']);
+});
+
+test('finds a word with a digraph tile after lower scores have filled the list', () => {
+  const rack = ['A', 'E', 'O', 'O', 'CH'];
+
+  expect(listScores(['EA', 'EO', 'OCHO'], { rack }, 'es', { limit: 1 })).toEqual(['OCHO 7']);
+});
+
+test.each([
+  ['en', 'UI##', 'QUIZ', 'QZ'],
+  ['es', 'COE#', 'COCHE', 'H'],
+])('in %s, the blanks of %s supply the required letters of %s', (language, rack, word, letters) => {
+  const query = { rack: [...rack], filters: [{ type: 'contains', letters }] };
+
+  expect(searchEntries([word], query, language).words).toMatchObject([{ word }]);
 });
 
 test.each([

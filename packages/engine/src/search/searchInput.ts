@@ -1,5 +1,6 @@
 import { foldText } from '../rules/folding';
 import { LANGUAGES, type LanguageCode } from '../rules/languages';
+import { SEPARATORS } from '../rules/rackInput';
 import { MAX_WORD_LENGTH, MIN_WORD_LENGTH } from '../rules/tiles';
 
 /** The reason why a parser omitted part of its input. */
@@ -23,7 +24,6 @@ export interface VerifierWord {
   problem: WordProblem | null;
 }
 
-const SEPARATORS = /[\s,]+/g;
 const ONE_LETTER_WILDCARDS = /[._#\-–]/g;
 const LONGEST_PATTERN = new RegExp(`^(?:\\*?[^*]){0,${MAX_WORD_LENGTH}}\\*?`);
 

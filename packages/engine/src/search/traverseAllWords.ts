@@ -46,23 +46,27 @@ export function traverseAllWords(traversal: Traversal): void {
       const symbol = edge & SYMBOL_MASK;
       const child = edge >> SYMBOL_BIT_COUNT;
       const next = transitions[symbol] ?? automaton.addTransition(state, symbol);
-      if (!mayMatch(child, next, ALL_SYMBOLS_MASK)) {
+      const stateId = next.id;
+      const slot = (child + stateId * STATE_SLOT_STRIDE) & slotMask;
+      if (memoStateIds[slot] !== stateId) {
+        memoStateIds[slot] = stateId;
+        memoBounds[slot] = mayMatch(child, next, ALL_SYMBOLS_MASK)
+          ? maxSuffixRanks[child]
+          : NO_MATCH;
+      }
+      let bound = memoBounds[slot];
+      if (bound < 0) {
         continue;
       }
 
       const symbolRank = symbolRanks[symbol];
-      const minSuffixRank = matches.minRank - rank - symbolRank;
-      let bound = maxSuffixRanks[child];
-      if (bound >= minSuffixRank) {
-        const slot = (child + next.id * STATE_SLOT_STRIDE) & slotMask;
-        bound = memoStateIds[slot] === next.id ? memoBounds[slot] : bound;
-        if (bound >= minSuffixRank) {
-          const childWord = word + symbols[symbol];
-          const childScore = score + symbolValues[symbol];
-          bound = visitNode(child, next, childWord, childScore, rank + symbolRank);
-          memoStateIds[slot] = next.id;
-          memoBounds[slot] = bound;
-        }
+      if (rank + symbolRank + bound >= matches.minRank) {
+        const childWord = word + symbols[symbol];
+        const childScore = score + symbolValues[symbol];
+        bound = visitNode(child, next, childWord, childScore, rank + symbolRank);
+        // A descendant may have overwritten the slot.
+        memoStateIds[slot] = stateId;
+        memoBounds[slot] = bound;
       }
       if (symbolRank + bound > nodeBound) {
         nodeBound = symbolRank + bound;

@@ -1,10 +1,12 @@
 import { ALL_SYMBOLS_MASK, WORD_END_BIT } from '../lexicon/lexicon';
 import { getLetterMask, SYMBOL_BIT_COUNT, SYMBOL_MASK } from '../lexicon/symbols';
 import { TIER_MASK } from '../lexicon/wordInfo';
+import { LANGUAGES } from '../rules/languages';
 import { countBlanks } from '../rules/rackInput';
 import type { Tile } from '../rules/tiles';
 import type { State } from './automaton';
-import { createRackBound } from './rackBound';
+import type { Ranking } from './ranking';
+import { createSubsetSums, HALF_BIT_COUNT, HALF_MASK } from './subsetSums';
 import { createSuffixCheck, type Traversal } from './traversal';
 
 export interface TileSupply {
@@ -15,104 +17,139 @@ export interface TileSupply {
 
 /**
  * Collects the matches that `tiles` can form. A blank is used only when no real tile is left.
+ *
  * `tileCounts` holds the unused real tiles by symbol, and `heldSymbols` is its nonzero entries.
+ * `maxRank` bounds the rank of a word that uses every tile. A held tile that occurs in no suffix of
+ * a node lowers that bound and rules out the bingo bonus, which is how most edges are skipped.
  */
 export function traverseRackWords(traversal: Traversal, { tiles, bingoBonus }: TileSupply): void {
-  const { automaton, acceptsWord, matches } = traversal;
-  const { language, symbols, firstEdges, edges, wordCodes, childMasks } = traversal.lexicon;
-  const { symbolValues } = traversal.index;
-  const { symbolRanks, blankRanks, wordCodeRanks, includesBingoBonus } = traversal.ranking;
-  const bingoRank = includesBingoBonus ? bingoBonus : 0;
-  const digraphLetters = getLetterMask(tiles.filter((tile) => tile.length > 1).join(''), language);
+  const { lexicon, automaton, acceptsWord, ranking, matches } = traversal;
+  const { language, symbols, firstEdges, edges, wordCodes, childMasks, suffixLetters } = lexicon;
+  const { symbolValues, symbolLengths } = traversal.index;
+  const { symbolRanks, blankRanks, wordCodeRanks, maxSuffixRanks } = ranking;
+  const bingoRank = ranking.includesBingoBonus ? bingoBonus : 0;
+  const maxBlankRank = Math.max(...blankRanks);
+  const digraphLetters = getLetterMask(LANGUAGES[language].digraphs.join(''), language);
   const { tileCounts, rackSymbols } = countTiles(tiles, symbols);
-  const mayReachRank = createRackBound(traversal, tileCounts);
+  const { lowSums, highSums } = createSubsetSums(symbolRanks, rackSymbols);
   const mayMatch = createSuffixCheck(traversal);
-  let unusedCount = tiles.length;
+  let blankCount = countBlanks(tiles);
+  let blankMask = 0;
+  let maxRank = getMaxRankWithoutBlanks(tileCounts, ranking) + blankCount * maxBlankRank;
+
+  /** A blank can be any symbol, unless every blank is needed for a letter that `state` requires. */
+  function addBlankSymbols(heldSymbols: number, state: State): number {
+    let playableSymbols = heldSymbols;
+    for (let blankIndex = 0; blankIndex < blankCount; blankIndex++) {
+      const missingLetters = state.requiredLetters & ~(playableSymbols | digraphLetters);
+      if (missingLetters === 0) {
+        return ALL_SYMBOLS_MASK;
+      }
+      const firstMissingLetter = missingLetters & -missingLetters;
+      playableSymbols |= firstMissingLetter;
+    }
+    return playableSymbols;
+  }
 
   function addWord(
     node: number,
     word: string,
     score: number,
     rank: number,
-    blankMask: number,
+    heldSymbols: number,
   ): void {
-    const isBingo = unusedCount === 0 && bingoBonus > 0;
-    const wordRank = rank + wordCodeRanks[wordCodes[node]] + (isBingo ? bingoRank : 0);
+    const isBingo = heldSymbols === 0 && blankCount === 0 && bingoBonus > 0;
+    const wordCode = wordCodes[node];
+    const wordRank = rank + wordCodeRanks[wordCode] + (isBingo ? bingoRank : 0);
     if (wordRank >= matches.minRank && acceptsWord(word)) {
-      const tier = wordCodes[node] & TIER_MASK;
+      const tier = wordCode & TIER_MASK;
       const totalScore = isBingo ? score + bingoBonus : score;
       matches.add({ word, score: totalScore, blankMask, isBingo, tier }, wordRank);
     }
   }
 
+  /** `symbol` leads to `node`. `score`, `rank` and `heldSymbols` already account for its tile. */
   function visitNode(
     node: number,
+    symbol: number,
+    parentState: State,
+    prefix: string,
+    score: number,
+    rank: number,
+    heldSymbols: number,
+  ): void {
+    const state = parentState.transitions[symbol] ?? automaton.addTransition(parentState, symbol);
+    const playableSymbols = blankCount > 0 ? addBlankSymbols(heldSymbols, state) : heldSymbols;
+    const continuations = childMasks[node] & (playableSymbols | WORD_END_BIT);
+    if (
+      continuations === 0 ||
+      rank + maxSuffixRanks[node] + bingoRank < matches.minRank ||
+      !mayMatch(node, state, playableSymbols | digraphLetters)
+    ) {
+      return;
+    }
+
+    const word = prefix + symbols[symbol];
+    if (continuations >= WORD_END_BIT && state.isAccepting) {
+      addWord(node, word, score, rank, heldSymbols);
+    }
+    if (continuations !== WORD_END_BIT) {
+      visitEdges(node, continuations, state, word, score, rank, heldSymbols);
+    }
+  }
+
+  /** Plays a tile on each edge of `node` whose symbol is in `playableSymbols`. */
+  function visitEdges(
+    node: number,
+    playableSymbols: number,
     state: State,
     word: string,
     score: number,
     rank: number,
     heldSymbols: number,
-    blankCount: number,
-    blankMask: number,
   ): void {
     const endEdge = firstEdges[node + 1];
-    unusedCount--;
     for (let edgeIndex = firstEdges[node]; edgeIndex < endEdge; edgeIndex++) {
       const edge = edges[edgeIndex];
       const symbol = edge & SYMBOL_MASK;
-      const isBlank = !(heldSymbols & (1 << symbol));
-      if (isBlank && blankCount === 0) {
+      const symbolBit = playableSymbols & (1 << symbol);
+      if (symbolBit === 0) {
         continue;
       }
-
       const child = edge >> SYMBOL_BIT_COUNT;
-      const tileCount = isBlank ? 0 : tileCounts[symbol];
-      const childSymbols = tileCount === 1 ? heldSymbols ^ (1 << symbol) : heldSymbols;
-      const childBlankCount = isBlank ? blankCount - 1 : blankCount;
-      const playableSymbols = childBlankCount > 0 ? ALL_SYMBOLS_MASK : childSymbols;
-      const continuations = childMasks[child] & (playableSymbols | WORD_END_BIT);
-      if (continuations === 0) {
-        continue;
+      const { minRank } = matches;
+      if (minRank > 0) {
+        const absentSymbols = heldSymbols & ~(symbolBit | suffixLetters[child]);
+        const absentRank =
+          lowSums[absentSymbols & HALF_MASK] + highSums[absentSymbols >> HALF_BIT_COUNT];
+        if (maxRank - absentRank < minRank && absentSymbols !== 0) {
+          continue;
+        }
       }
 
-      const childRank = rank + (isBlank ? blankRanks[symbol] : symbolRanks[symbol]);
-      const minSuffixRank = matches.minRank - childRank - bingoRank;
-      if (minSuffixRank > 0 && !mayReachRank(child, minSuffixRank, childSymbols, childBlankCount)) {
-        continue;
-      }
-
-      const next = state.transitions[symbol] ?? automaton.addTransition(state, symbol);
-      if (!mayMatch(child, next, playableSymbols | digraphLetters)) {
-        continue;
-      }
-
-      const childWord = word + symbols[symbol];
-      const childScore = isBlank ? score : score + symbolValues[symbol];
-      const childBlankMask = isBlank
-        ? blankMask | getBitRange(word.length, childWord.length)
-        : blankMask;
-      if (continuations & WORD_END_BIT && next.isAccepting) {
-        addWord(child, childWord, childScore, childRank, childBlankMask);
-      }
-      if (continuations !== WORD_END_BIT) {
-        tileCounts[symbol] = isBlank ? 0 : tileCount - 1;
-        visitNode(
-          child,
-          next,
-          childWord,
-          childScore,
-          childRank,
-          childSymbols,
-          childBlankCount,
-          childBlankMask,
-        );
+      const tileCount = tileCounts[symbol];
+      if (tileCount > 0) {
+        const childScore = score + symbolValues[symbol];
+        const childSymbols = tileCount > 1 ? heldSymbols : heldSymbols ^ symbolBit;
+        tileCounts[symbol] = tileCount - 1;
+        visitNode(child, symbol, state, word, childScore, rank + symbolRanks[symbol], childSymbols);
         tileCounts[symbol] = tileCount;
+      } else {
+        const blankRank = blankRanks[symbol];
+        const positionMask = ((1 << symbolLengths[symbol]) - 1) << word.length;
+        blankCount--;
+        blankMask ^= positionMask;
+        maxRank -= maxBlankRank - blankRank;
+        visitNode(child, symbol, state, word, score, rank + blankRank, heldSymbols);
+        blankCount++;
+        blankMask ^= positionMask;
+        maxRank += maxBlankRank - blankRank;
       }
     }
-    unusedCount++;
   }
 
-  visitNode(traversal.root, automaton.startState, '', 0, 0, rackSymbols, countBlanks(tiles), 0);
+  const firstSymbols = addBlankSymbols(rackSymbols, automaton.startState);
+  visitEdges(traversal.root, firstSymbols, automaton.startState, '', 0, 0, rackSymbols);
 }
 
 function countTiles(
@@ -131,6 +168,10 @@ function countTiles(
   return { tileCounts, rackSymbols };
 }
 
-function getBitRange(start: number, end: number): number {
-  return (1 << end) - (1 << start);
+function getMaxRankWithoutBlanks(
+  tileCounts: Uint8Array,
+  { symbolRanks, wordCodeRanks }: Ranking,
+): number {
+  const tileRank = symbolRanks.reduce((sum, rank, symbol) => sum + rank * tileCounts[symbol], 0);
+  return tileRank + Math.max(...wordCodeRanks);
 }

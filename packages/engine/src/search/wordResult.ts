@@ -11,7 +11,7 @@ export interface WordResult {
   isBingo: boolean;
 }
 
-export type SearchResult<Word = WordResult> = CappedList<Word>;
+export type SearchResult = CappedList<WordResult>;
 
 const NO_POSITIONS: readonly number[] = [];
 
