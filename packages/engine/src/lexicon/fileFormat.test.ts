@@ -28,10 +28,10 @@ function createPaddedFile(unusedCount, info) {
 describe.each([
   ['loadLexicon', (file, word) => lookupWord(loadLexicon(file), word)],
   ['lookupWordInFile', lookupWordInFile],
-])('%s', (_name, lookUp) => {
+])('%s', (_name, findWordInfo) => {
   test('rejects a file that is truncated at any length', () => {
     for (let length = 0; length < FILE.length; length++) {
-      expect(() => lookUp(FILE.slice(0, length), 'CAT')).toThrow(
+      expect(() => findWordInfo(FILE.slice(0, length), 'CAT')).toThrow(
         expect.objectContaining({ code: 'truncated' }),
       );
     }
@@ -40,13 +40,13 @@ describe.each([
   test('rejects another format version', () => {
     const file = FILE.replace('WFLX\x01', 'WFLX\x03');
 
-    expect(() => lookUp(file, 'CAT')).toThrow(
+    expect(() => findWordInfo(file, 'CAT')).toThrow(
       'Unsupported formatVersion 3 in lexicon file: expected 1.',
     );
   });
 
   test('rejects a text file', () => {
-    expect(() => lookUp('CAT\nDOG\n', 'CAT')).toThrow(
+    expect(() => findWordInfo('CAT\nDOG\n', 'CAT')).toThrow(
       expect.objectContaining({ code: 'notALexicon' }),
     );
   });
@@ -54,7 +54,7 @@ describe.each([
   test('reads a file whose node count requires 4-byte edges', () => {
     const info = { tier: 3, isOffensive: false };
 
-    expect(lookUp(createPaddedFile(2 ** 19, info), 'AA')).toEqual(info);
+    expect(findWordInfo(createPaddedFile(2 ** 19, info), 'AA')).toEqual(info);
   });
 });
 

@@ -33,13 +33,13 @@ describe.each(TEST_LANGUAGES)('for random entries of language %s', (language) =>
   test.each([
     ['lookupWord', (file, word) => lookupWord(loadLexicon(file), word)],
     ['lookupWordInFile', lookupWordInFile],
-  ])('%s finds exactly the entries', (_name, lookUp) => {
+  ])('%s finds exactly the entries', (_name, findWordInfo) => {
     assertProperty(entryLists, fc.array(arbitraryText(language, 0, 3)), (entries, otherWords) => {
       const file = buildLexiconFile(entries, language);
       const infoByWord = new Map(entries.map(({ word, ...info }) => [word, info]));
       const words = [...otherWords, ...entries.slice(0, 5).map(({ word }) => word)];
 
-      expect(words.map((word) => lookUp(file, word))).toEqual(
+      expect(words.map((word) => findWordInfo(file, word))).toEqual(
         words.map((word) => infoByWord.get(word) ?? null),
       );
     });

@@ -33,6 +33,7 @@ test.each([
   ['a definition on the first line only', LIST.replace('AA', 'AA rough lava')],
   ['a definition on a later line only', LIST.replace('EMU', 'EMU a large bird')],
   ['quoted CSV fields', formatLines((word) => `"${word}","a thing, or another"`)],
+  ['many CSV columns', formatLines((word) => `${word};noun;m;s;12;0.5`)],
   ['origin marks', formatLines((word) => `${word}#`)],
 ])('reads a list with %s', (_name, text) => {
   expect(parseFile(text)).toEqual({ words: WORDS, skippedLineCount: 0 });
@@ -56,6 +57,7 @@ test.each([
     `my word list\n${formatLines((word) => `${word.toLowerCase()} a thing`)}`,
   ],
   ['a phrase', `${LIST}\nbona fide`],
+  ['a line of comma-separated words', `${LIST}\nRAM,RAT,RAY,ROE,YAK,ZHO`],
   ['a hyphenated word', `${LIST}\nWELL-KNOWN`],
   ['a word with an apostrophe', `${LIST}\nCAN'T`],
   ['a word with a digit', `${LIST}\nMP3`],
@@ -103,7 +105,8 @@ test.each([
   ['a file over the size limit', Buffer.alloc(MAX_WORD_LIST_BYTES + 1, 'CAT\n'), 'fileTooLarge'],
   ['an empty file', '', 'noWords'],
   ['a list in another script', 'кот\nпёс', 'noWords'],
-  ['a list on one line', 'cat,dog,'.repeat(5000), 'noWords'],
+  ['a short list on one line', WORDS.join(', '), 'noWords'],
+  ['a long list on one line', 'cat,dog,'.repeat(5000), 'noWords'],
 ])('rejects %s', (_name, content, code) => {
   expect(() => parseFile(content)).toThrow(expect.objectContaining({ code }));
 });

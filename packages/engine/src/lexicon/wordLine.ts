@@ -19,6 +19,8 @@ export type WordLineParser = (line: string, lineNumber: number) => WordLine | nu
 
 /** The token may have CSV quotes, and the marks by which tournament lists flag a word's origin. */
 const TOKEN_AND_GAP = /^"?([^\s",;:=|#$+*]+)[#$+*]*"?(?:$|([\s,;:=|][\s,;:=|\-–—]*))/;
+/** Six or more bare words between commas or semicolons are a list, not a word and its definition. */
+const WORD_SEQUENCE = /^[^\s\d",;]+(?:[,;] ?[^\s\d",;]+){5,}[,;]?$/;
 
 export function createWordLineParser(language: LanguageCode): WordLineParser {
   const alphabet = LANGUAGES[language].letters.join('');
@@ -35,6 +37,9 @@ export function createWordLineParser(language: LanguageCode): WordLineParser {
     const word = foldText(token, language);
     const description = text.slice(match[0].length);
     const separator = description === '' ? '' : normalizeGap(match[2]);
+    if ((separator === ',' || separator === ';') && WORD_SEQUENCE.test(text)) {
+      return null;
+    }
     return validWord.test(word) ? { lineNumber, token, word, separator, description } : null;
   };
 }
