@@ -71,10 +71,15 @@ test('lists an English plural after a rarer uninflected word', () => {
   expect(findCandidates({ lexicon, rows: [] })).toEqual(['CAULK', 'CALLS']);
 });
 
-test('lists an offensive word only on request', () => {
+test('omits an offensive word by default', () => {
   const lexicon = createLexicon([{ word: 'CRANE', isOffensive: true }]);
 
   expect(findCandidates({ lexicon, rows: [] })).toEqual([]);
+});
+
+test('lists an offensive word if includesOffensive is set', () => {
+  const lexicon = createLexicon([{ word: 'CRANE', isOffensive: true }]);
+
   expect(findCandidates({ lexicon, rows: [], includesOffensive: true })).toEqual(['CRANE']);
 });
 

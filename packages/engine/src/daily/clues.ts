@@ -54,7 +54,7 @@ export function createAnswerClues(rows: readonly GuessRow[]): Clue[] {
   });
 }
 
-/** Returns the clues of hard mode: a guess keeps each green letter in place and uses each yellow one. */
+/** Returns the clues of hard mode: a guess keeps each green letter at its index and uses each yellow one. */
 export function createHardModeClues(rows: readonly GuessRow[]): Clue[] {
   return groupColoursByLetter(rows).map(({ letter, greenMask, yellowCount }) => ({
     letter,

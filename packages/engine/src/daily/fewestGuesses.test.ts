@@ -62,6 +62,13 @@ test.each(LANGUAGE_CODES)(
   },
 );
 
+test('omits a precomputed opening that the list flags as offensive', () => {
+  const [word, ...otherWords] = DAILY_MODELS.en.openings.map((opening) => opening.word);
+  const lexicon = createLexicon([{ word, isOffensive: true }, ...otherWords]);
+
+  expect(rankGuesses(lexicon, []).map((suggestion) => suggestion.word)).not.toContain(word);
+});
+
 test('marks exactly the candidates as possible answers', () => {
   fc.assert(
     fc.property(wordListArbitrary, wordArbitrary, (words, guess) => {
@@ -76,7 +83,7 @@ test('marks exactly the candidates as possible answers', () => {
   );
 });
 
-test('keeps green letters in place and uses yellow ones in hard mode', () => {
+test('keeps green letters at their indexes and uses yellow ones in hard mode', () => {
   fc.assert(
     fc.property(wordListArbitrary, wordArbitrary, (words, guess) => {
       const row = playGuess(guess, words[0]);

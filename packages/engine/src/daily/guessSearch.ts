@@ -97,13 +97,13 @@ export function* searchGuesses(
     (guess) =>
       guess < sample.length || codesByGuess[guess].some((code, _, codes) => code !== codes[0]),
   );
-  const finalists = selectHighest(
+  const simulatedGuesses = selectHighest(
     usefulGuesses,
     resultCount,
     (guess) => -estimateCost(guess, group, rowIndex),
   );
   const ratedGuesses: RatedGuess[] = [];
-  for (const guess of finalists) {
+  for (const guess of simulatedGuesses) {
     yield;
     ratedGuesses.push({ word: words[guess], cost: simulateCost(guess, group, rowIndex) });
   }

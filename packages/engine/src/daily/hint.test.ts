@@ -13,7 +13,7 @@ test('reveals a letter that no row has found', () => {
   });
 });
 
-test('reveals an unplaced letter once all letters are found', () => {
+test('reveals the position of a yellow letter once all letters are found', () => {
   const puzzle = { lexicon: createLexicon(['ANGEL']), rows: [createRow('ANGLE', 'GGGYY')] };
 
   expect(createHint(puzzle)).toMatchObject({ letter: 'E', letterIndex: 3 });

@@ -27,11 +27,11 @@ function findUnrevealedIndexes(word: string, rows: readonly GuessRow[]): number[
     [...letters].filter((_, index) => colours[index] !== 'gray'),
   );
   const allIndexes = [...word].map((_, index) => index);
-  const unplacedIndexes = allIndexes.filter((index) =>
+  const nonGreenIndexes = allIndexes.filter((index) =>
     rows.every(({ colours }) => colours[index] !== 'green'),
   );
-  const unfoundIndexes = unplacedIndexes.filter((index) => !foundLetters.includes(word[index]));
-  return [unfoundIndexes, unplacedIndexes].find((indexes) => indexes.length > 0) ?? allIndexes;
+  const unfoundIndexes = nonGreenIndexes.filter((index) => !foundLetters.includes(word[index]));
+  return [unfoundIndexes, nonGreenIndexes].find((indexes) => indexes.length > 0) ?? allIndexes;
 }
 
 /**
