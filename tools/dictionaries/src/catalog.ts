@@ -1,7 +1,7 @@
 import type { LanguageCode } from '@word-finder/engine/rules';
 import { readDanishLexemes } from './languages/danish';
 import { readDutchLexemes } from './languages/dutch';
-import { SPELLINGS } from './languages/english';
+import { ALL_SPELLINGS, SPELLINGS } from './languages/english';
 import { readFrenchLexemes } from './languages/french';
 import { readGermanLexemes } from './languages/german';
 import { readItalianLexemes } from './languages/italian';
@@ -56,7 +56,7 @@ function defineBothVariants(
 }
 
 const ENGLISH_RECIPES = {
-  international: { spellings: Object.values(SPELLINGS).flat(), maxLevel: 80 },
+  international: { spellings: ALL_SPELLINGS, maxLevel: 80 },
   americanTournament: {
     spellings: [...SPELLINGS.american, ...SPELLINGS.rareAmerican],
     maxLevel: 70,

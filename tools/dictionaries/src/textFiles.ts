@@ -1,8 +1,13 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { gunzipSync } from 'node:zlib';
 
 export function readText(directory: string, relativePath: string): string {
   return readFileSync(path.join(directory, relativePath), 'utf8');
+}
+
+export function readGzippedText(directory: string, relativePath: string): string {
+  return gunzipSync(readFileSync(path.join(directory, relativePath))).toString();
 }
 
 /** Returns the non-empty lines of `text`. */

@@ -6,6 +6,7 @@ import {
   type LexiconEntry,
 } from '@word-finder/engine/lexicon';
 import { appendS, appendVowelSuffix } from '../definitions/englishInflection';
+import { groupValues } from '../groupValues';
 import { readScowlLevels, SPELLINGS } from '../languages/english';
 import { readFrequencyList } from '../words/frequency';
 
@@ -67,13 +68,11 @@ export function createEnglishPrior(lexicon: Lexicon, debianDirectory: string): A
   }
 
   const tierWeights = WEIGHTS_BY_TIER.map(({ absent }) => absent);
-  const wordsByWeight = new Map<number, string[]>();
-  for (const entry of listEntries(lexicon, WORD_LENGTH)) {
-    const weight = getWeight(entry);
-    if (weight !== tierWeights[entry.tier]) {
-      wordsByWeight.set(weight, [...(wordsByWeight.get(weight) ?? []), entry.word]);
-    }
-  }
+  const wordsByWeight = groupValues(
+    listEntries(lexicon, WORD_LENGTH)
+      .filter((entry) => getWeight(entry) !== tierWeights[entry.tier])
+      .map((entry) => [getWeight(entry), entry.word]),
+  );
   const overrides = [...wordsByWeight].map(([weight, words]) => ({
     weight,
     words: words.join(' '),

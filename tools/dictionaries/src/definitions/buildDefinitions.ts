@@ -70,8 +70,8 @@ function writeShards(senses: ReadonlyMap<string, Sense>, language: LanguageCode)
 }
 
 /** Writes the definitions of the words in the compiled lists, which must be built first. */
-export function buildDefinitions(debianDirectory: string, languages = DEFINITION_LANGUAGES): void {
-  for (const language of languages) {
+export function buildDefinitions(debianDirectory: string): void {
+  for (const language of DEFINITION_LANGUAGES) {
     const senses = selectSenses(readReadings(debianDirectory, language), language);
     writeShards(senses, language);
     console.log(`definitions/${language}: ${senses.size} words`);

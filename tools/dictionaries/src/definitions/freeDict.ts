@@ -9,11 +9,8 @@
  *     Nourriture            a further gloss
  *     2. Laib
  */
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import type { PartOfSpeech } from '@word-finder/engine/definitions';
-import { splitLines } from '../textFiles';
+import { readGzippedText, splitLines } from '../textFiles';
 import type { Sense } from './reading';
 
 const ENTRY_START = /\n(?=[^\n/]+ \/[^\n]*\/(?: <[^\n>]+>)?\n|[^\n]+ <[\w, ]+>\n)/;
@@ -79,9 +76,9 @@ export function parseFreeDict(content: string, hasNumberedGlosses: boolean): Sen
 
 /** `languagePair` is the end of a Debian package name, such as `fra-deu`. */
 export function readFreeDict(debianDirectory: string, languagePair: string): Sense[][] {
-  const filePath = path.join(debianDirectory, `usr/share/dictd/freedict-${languagePair}.dict.dz`);
-  return parseFreeDict(
-    gunzipSync(readFileSync(filePath)).toString(),
-    languagePair.startsWith('nld'),
+  const content = readGzippedText(
+    debianDirectory,
+    `usr/share/dictd/freedict-${languagePair}.dict.dz`,
   );
+  return parseFreeDict(content, languagePair.startsWith('nld'));
 }

@@ -18,7 +18,7 @@ const HEADWORD_ADVANTAGE = 50;
 const MAX_FORM_DOMINANCE = 40;
 const UNRANKED_FREQUENCY = 1e-5;
 
-/** Longer rare words are mostly self-explanatory compounds, which would exceed the size budget. */
+/** Longer rare words are mostly self-explanatory compounds, which would exceed the size limit. */
 const MAX_RARE_LEMMA_LENGTH = 10;
 
 interface VotedSense extends Sense {
@@ -79,7 +79,7 @@ export function readFreeDictReadings(
   debianDirectory: string,
   language: LanguageCode,
   languagePairs: readonly string[],
-  inflect: Inflector,
+  inflectSense: Inflector,
 ): Reading[] {
   const entries = languagePairs.flatMap((languagePair) =>
     readFreeDict(debianDirectory, languagePair),
@@ -94,6 +94,8 @@ export function readFreeDictReadings(
   const getFrequency = (form: string): number =>
     frequencies.get(form.toLowerCase()) ?? UNRANKED_FREQUENCY;
 
-  const readings = senses.flatMap((sense) => createReadings(sense, inflect(sense), getFrequency));
+  const readings = senses.flatMap((sense) =>
+    createReadings(sense, inflectSense(sense), getFrequency),
+  );
   return [...readOwnReadings(language, senses), ...readings];
 }

@@ -18,7 +18,7 @@ export interface Reading {
 /** Whether an unfolded spelling is in a bundled list of the language. */
 export type WordPredicate = (form: string) => boolean;
 
-/** Maps each folded word to the sense of its heaviest reading. The first one wins a tie. */
+/** Maps each folded word to the sense of its reading of highest weight. The first one wins a tie. */
 export function selectSenses(
   readings: readonly Reading[],
   language: LanguageCode,

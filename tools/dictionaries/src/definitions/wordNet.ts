@@ -1,6 +1,7 @@
 /** Reads the WordNet database files, whose format is described in wndb(5WN) and cntlist(5WN). */
 import path from 'node:path';
 import type { PartOfSpeech } from '@word-finder/engine/definitions';
+import { groupValues } from '../groupValues';
 import { readLines } from '../textFiles';
 import type { Sense } from './reading';
 import { shortenGloss } from './shortenGloss';
@@ -103,14 +104,11 @@ function readTagCounts(directory: string, { synsetTypes }: Category): Map<string
 }
 
 function readIrregularForms(directory: string, { fileSuffix }: Category): Map<string, string[]> {
-  const formsByLemma = new Map<string, string[]>();
-  for (const record of readRecords(directory, `${fileSuffix}.exc`)) {
+  const entries = readRecords(directory, `${fileSuffix}.exc`).flatMap((record) => {
     const [form, ...lemmas] = record.split(' ');
-    for (const lemma of lemmas.filter((candidate) => candidate !== form)) {
-      formsByLemma.set(lemma, [...(formsByLemma.get(lemma) ?? []), form]);
-    }
-  }
-  return formsByLemma;
+    return lemmas.filter((lemma) => lemma !== form).map((lemma): [string, string] => [lemma, form]);
+  });
+  return groupValues(entries);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { groupValues } from '../groupValues';
 import { filterForms, type Lexeme } from '../words/lexeme';
 import { parseAffixFile, type AffixRule } from './parseAffixFile';
 import { parseDictionaryFile, type DictionaryEntry } from './parseDictionaryFile';
@@ -30,11 +31,7 @@ function hasAnyFlag({ flags }: Form, expectedFlags: readonly string[]): boolean 
 }
 
 function indexRules(rules: readonly AffixRule[], kind: AffixRule['kind']): RulesByFlag {
-  const rulesByFlag = new Map<string, AffixRule[]>();
-  for (const rule of rules.filter((candidate) => candidate.kind === kind)) {
-    rulesByFlag.set(rule.flag, [...(rulesByFlag.get(rule.flag) ?? []), rule]);
-  }
-  return rulesByFlag;
+  return groupValues(rules.filter((rule) => rule.kind === kind).map((rule) => [rule.flag, rule]));
 }
 
 function findRules({ text, flags }: Form, rulesByFlag: RulesByFlag): AffixRule[] {

@@ -16,13 +16,15 @@ export const SPELLINGS = {
   rareCommonwealth: ['british_variant_2', 'canadian_variant_2', 'australian'],
 } as const;
 
+export const ALL_SPELLINGS = Object.values(SPELLINGS).flat();
+
 /**
  * Maps each unfolded word of SCOWL to its lowest level among `spellings`. Levels run from 10, the
  * most common words, to 95.
  */
 export function readScowlLevels(
   debianDirectory: string,
-  spellings: readonly string[] = Object.values(SPELLINGS).flat(),
+  spellings: readonly string[] = ALL_SPELLINGS,
 ): Map<string, number> {
   const directory = path.join(debianDirectory, SCOWL_DIRECTORY);
   const levels = new Map<string, number>();

@@ -1,7 +1,4 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { gunzipSync } from 'node:zlib';
-import { splitLines } from '../textFiles';
+import { readGzippedText, splitLines } from '../textFiles';
 import { groupByEndings, type Paradigm } from '../words/groupByEndings';
 import type { Lexeme } from '../words/lexeme';
 
@@ -22,6 +19,6 @@ function parseSpellings(line: string): string[] {
 
 /** The forms are lowercase, nouns included. */
 export function readGermanLexemes(debianDirectory: string): Lexeme[] {
-  const content = gunzipSync(readFileSync(path.join(debianDirectory, WORD_FILE))).toString();
+  const content = readGzippedText(debianDirectory, WORD_FILE);
   return groupByEndings(new Set(splitLines(content).flatMap(parseSpellings)), PARADIGMS);
 }

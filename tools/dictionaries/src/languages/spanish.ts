@@ -10,6 +10,7 @@ const INFINITIVE_OR_GERUND_WITH_PRONOUNS = /^(.*?(?:[aei]r|ndo))(?:me|te|se|nos|
 const IMPERATIVE_WITH_PRONOUNS = /[áéíóú].*(?:me|(?<!men|[ií]s)te|se|nos|l[aeo]s?)$/;
 const ACUTE_ACCENT = /\u0301/g;
 const LETTER_WITHOUT_TILE = /[kw]/;
+const MIN_HEADWORD_LENGTH = 4;
 
 /** Returns whether `word` is a verb form with attached pronouns, which no game accepts. */
 export function hasEncliticPronoun(word: string, verbForms: ReadonlySet<string>): boolean {
@@ -47,7 +48,7 @@ function readAdditionalHeadwords(debianDirectory: string, lexemes: readonly Lexe
   const knownWords = new Set([...collectForms(lexemes)].map((word) => word.toLowerCase()));
   return readLines(debianDirectory, 'usr/share/dict/spanish')
     .map((headword) => headword.replace(/rse$/, 'r'))
-    .filter((headword) => headword.length >= 4 && !knownWords.has(headword))
+    .filter((headword) => headword.length >= MIN_HEADWORD_LENGTH && !knownWords.has(headword))
     .map(inflectHeadword);
 }
 
