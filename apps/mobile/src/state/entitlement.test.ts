@@ -30,3 +30,16 @@ test.each([
 
   expect(getCredits({ allowance }, Date.parse(localTime)).hasFreeScan).toBe(expected);
 });
+
+test.each([
+  [{ subscriptionActive: true, packCredits: 0 }, true],
+  [{ subscriptionActive: false, packCredits: 1 }, true],
+  [{ subscriptionActive: false, packCredits: 0 }, false],
+])('after the free scan, %j permits another: %s', (balance, expected) => {
+  const time = Date.parse('2027-03-01T12:00:00');
+  const allowance = { date: '2027-03-01', freeUsed: true };
+
+  expect(
+    getCredits({ entitlement: { ...balance, lastSyncedAt: time }, allowance }, time).canScan,
+  ).toBe(expected);
+});

@@ -120,3 +120,12 @@ test("closes the square editor on Android's back action", async () => {
 
   expect(screen.getByRole('button', { name: 'Find best plays' })).toBeOnTheScreen();
 });
+
+test('erases the previous tile on backspace in an empty square', async () => {
+  await renderEditor('CAT');
+  await tapSquare('K8');
+
+  await enterText(INPUT_LABEL, '');
+
+  expect(screen.getByLabelText('Board: CA, H8 across')).toBeOnTheScreen();
+});

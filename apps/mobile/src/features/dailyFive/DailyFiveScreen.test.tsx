@@ -135,3 +135,12 @@ test('hides the answer until the last hint', async () => {
   expect(screen.getByText('a tall wading bird')).toBeOnTheScreen();
   expect(screen.queryByText('CRANE')).not.toBeOnTheScreen();
 });
+
+test('turns a green cell gray on a tap', async () => {
+  await renderScreen('dailyFive', { words });
+  await enterFirstGuess('CRANE', 'G----');
+
+  await pressControl(/guess 1, letter 1/);
+
+  expect(screen.getByLabelText('C, guess 1, letter 1, not in the word')).toBeOnTheScreen();
+});
