@@ -126,7 +126,7 @@ export function fold<Value>(
 /** Matches `rule` one or more times. The value lists the values of the matches. */
 export function repeat<Value>(rule: Rule<Value>): Rule<Value[]> {
   return fold(
-    map(rule, (value) => [value as Value]),
+    map(rule, (value) => [value]),
     (head, tail) => [...head, ...tail],
   );
 }

@@ -11,7 +11,7 @@ const NO_MATCHES: readonly never[] = [];
 
 /** A rule keeps this many matches for each start, which makes parsing linear. */
 const BEAM_WIDTH = 4;
-/** Bounds the time of a parse. A typical request takes 400 steps, and a full-length one 4,000. */
+/** Bounds the time of a parse. A typical request takes 400 steps, and a full-length one 4,500. */
 const MAX_STEP_COUNT = 8000;
 
 /** Returns, by rule id, the token index after which a required terminal of the rule is missing. */
@@ -63,9 +63,22 @@ function createColumn(lattice: Lattice, skips: Skip[]): Column {
   return column;
 }
 
-/** Orders matches by cost, charging the shorter one for the tokens that it leaves. */
-function compareMatches(first: Match<unknown>, second: Match<unknown>): number {
-  return first.cost - second.cost + (second.end - first.end) * COSTS.filler;
+/** Ranks `match` by its cost, with a discount for each token that it covers. */
+function getBeamCost({ cost, end }: Match<unknown>): number {
+  return cost - end * COSTS.filler;
+}
+
+/** Returns the best `BEAM_WIDTH` of `matches`, in order. At this size, insertion beats `sort`. */
+function selectBeam<Value>(matches: readonly Match<Value>[]): Match<Value>[] {
+  const beam: Match<Value>[] = [];
+  for (const match of matches) {
+    let index = beam.length;
+    for (; index > 0 && getBeamCost(match) < getBeamCost(beam[index - 1]); index -= 1) {
+      beam[index] = beam[index - 1];
+    }
+    beam[index] = match;
+  }
+  return beam.slice(0, BEAM_WIDTH);
 }
 
 export class MemoizedChart implements Chart {
@@ -101,8 +114,7 @@ export class MemoizedChart implements Chart {
     }
 
     const matches = rule.findMatches(this, start);
-    const bestMatches =
-      matches.length > BEAM_WIDTH ? matches.toSorted(compareMatches).slice(0, BEAM_WIDTH) : matches;
+    const bestMatches = matches.length > BEAM_WIDTH ? selectBeam(matches) : matches;
     this.stepCount += 1 + matches.length;
     column[rule.id] = bestMatches;
     return bestMatches;

@@ -47,7 +47,7 @@ const member = oneOf(
   }),
 );
 
-export const conjunction: Rule<Connective> = oneOf(
+const conjunction: Rule<Connective> = oneOf(
   map('and', () => 'and' as const),
   map('or', () => 'or' as const),
   map('nor', () => 'nor' as const),

@@ -4,6 +4,11 @@ import type { Constraint } from '../constraint';
 import { COSTS } from '../costs';
 import { cardinal } from './quantities';
 
+interface Cells {
+  text: string;
+  hasWildcard: boolean;
+}
+
 const MIN_SPACED_PATTERN_LENGTH = 3;
 const MAX_JOINED_CELL_LENGTH = 4;
 const MAX_WILDCARD_COUNT = 14;
@@ -21,19 +26,27 @@ const cell = oneOf(
   map('joinedLetters', (letters) => (letters.length <= MAX_JOINED_CELL_LENGTH ? letters : null)),
 );
 
-const laterCells = fold(
-  map(
-    sequence(optional(penalize('comma', COSTS.listComma), 'followedBy'), { cell }),
-    (match): string => match.cell,
-  ),
-  (head, tail) => head + tail,
+function createCells(text: string): Cells {
+  return { text, hasWildcard: /[?*]/.test(text) };
+}
+
+function concatCells(head: Cells, tail: Cells): Cells {
+  return { text: head.text + tail.text, hasWildcard: head.hasWildcard || tail.hasWildcard };
+}
+
+const laterCell = map(
+  sequence(optional(penalize('comma', COSTS.listComma), 'followedBy'), { text: cell }),
+  ({ text }) => createCells(text),
 );
 
 /** "s _ _ r _ e", "see blank tee", "b, two blanks, k". */
-const spacedPattern = map(sequence({ first: cell }, { rest: laterCells }), ({ first, rest }) => {
-  const text = first + rest;
-  return text.length >= MIN_SPACED_PATTERN_LENGTH && /[?*]/.test(text) ? text : null;
-});
+const spacedPattern = map(
+  sequence({ first: cell }, { rest: fold(laterCell, concatCells) }),
+  ({ first, rest }) => {
+    const { text, hasWildcard } = concatCells(createCells(first), rest);
+    return hasWildcard && text.length >= MIN_SPACED_PATTERN_LENGTH ? text : null;
+  },
+);
 
 /** The value has `?` for one letter and `*` as typed. */
 export const pattern: Rule<string> = oneOf('typedPattern', penalize(spacedPattern, COSTS.rareForm));

@@ -16,13 +16,15 @@ const countedTiles = map(
   sequence({ count: cardinal }, { symbol: oneOf(tile, 'pluralLetter') }),
   ({ count, symbol }) => {
     const maxCount = symbol === BLANK ? MAX_BLANK_COUNT : RACK_SIZE;
-    return count > 1 && count <= maxCount ? { tiles: symbol.repeat(count), isCounted: true } : null;
+    return count > 1 && count <= maxCount
+      ? { tiles: symbol.repeat(count), isIrregular: true }
+      : null;
   },
 );
 
 const uncountedTiles = map(oneOf(tile, 'typedRack', 'joinedLetters'), (tiles) => ({
   tiles,
-  isCounted: false,
+  isIrregular: tiles.includes(BLANK),
 }));
 
 const tileGroup = map(
@@ -40,16 +42,15 @@ const tileGroup = map(
 
 const tileGroups = fold(tileGroup, (head, tail) => ({
   tiles: head.tiles + tail.tiles,
-  isCounted: head.isCounted || tail.isCounted,
+  isIrregular: head.isIrregular || tail.isIrregular,
 }));
 
 /** A list of tiles that has a blank or a count: "qu#te", "q u blank t e", "two e's and an r". */
-export const irregularTileList: Rule<LetterList> = map(tileGroups, ({ tiles, isCounted }) => {
-  const isIrregular = isCounted || tiles.includes(BLANK);
-  return isIrregular && /\p{L}/u.test(tiles)
+export const irregularTileList: Rule<LetterList> = map(tileGroups, ({ tiles, isIrregular }) =>
+  isIrregular && /\p{L}/u.test(tiles)
     ? { groups: [tiles], connective: 'comma', hasSequence: false, hasLettersNoun: true }
-    : null;
-});
+    : null,
+);
 
 export const tileList = oneOf(letterList, irregularTileList);
 

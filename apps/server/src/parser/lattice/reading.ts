@@ -51,10 +51,12 @@ export interface Sentence {
 export function foldLetters(text: string, language: LanguageCode, symbols = ''): string | null {
   const { letters } = LANGUAGES[language];
   const foldedText = foldText(text, language);
-  const isValid = [...foldedText].every(
-    (character) => letters.includes(character) || symbols.includes(character),
-  );
-  return isValid ? foldedText : null;
+  for (const character of foldedText) {
+    if (!letters.includes(character) && !symbols.includes(character)) {
+      return null;
+    }
+  }
+  return foldedText;
 }
 
 export function hasReading(readings: Reading[] | undefined, types: readonly Terminal[]): boolean {

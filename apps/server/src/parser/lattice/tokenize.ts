@@ -43,7 +43,7 @@ const TOKEN_PATTERN = new RegExp(
   'giu',
 );
 
-export function createToken(kind: TokenKind, text: string): Token {
+function createToken(kind: TokenKind, text: string): Token {
   return { kind, text, key: normalizeWord(text) };
 }
 
