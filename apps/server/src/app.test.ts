@@ -90,7 +90,7 @@ describe('validation', () => {
   });
 });
 
-test('describes each route in the OpenAPI document', async () => {
+test('lists each route in the OpenAPI document', async () => {
   const { paths } = (await server.app.inject('/openapi.json')).json();
 
   expect(Object.keys(paths).sort()).toEqual([
@@ -104,6 +104,11 @@ test('describes each route in the OpenAPI document', async () => {
     '/scan',
     '/scan/cancel',
   ]);
+});
+
+test("derives a route's OpenAPI schema from the contract", async () => {
+  const { paths } = (await server.app.inject('/openapi.json')).json();
+
   expect(paths['/scan'].post.requestBody.content['application/json'].schema.required).toContain(
     'imageBase64',
   );

@@ -7,6 +7,7 @@ import { jwtVerify } from 'jose';
 import { createAppStoreGateway } from '../src/purchases/appStore/appStoreGateway';
 import { DAY_MS } from '../src/time';
 import { createCertificateChain } from './certificateChain';
+import { STEP_TIMEOUT_MS } from './waitUntil';
 
 const APP_IDENTIFIERS = { bundleId: 'app.wordfinder', appAppleId: 123 };
 
@@ -60,6 +61,7 @@ export function setUpAppStoreMock(server) {
         enableOnlineChecks,
         productionUrl: `${appStore.url}/Production`,
         sandboxUrl: `${appStore.url}/Sandbox`,
+        timeoutMs: STEP_TIMEOUT_MS,
       });
     },
   };

@@ -1,4 +1,4 @@
-export const START_TIME = '2030-03-10T12:00:00.000Z';
+const START_TIME = '2030-03-10T12:00:00.000Z';
 
 /** Freezes `Date` at `START_TIME`. Timers stay real, because sockets and the database need them. */
 export function freezeClock() {

@@ -6,6 +6,7 @@ import { createRemoteJWKSet, SignJWT } from 'jose';
 
 import { createGooglePlayGateway } from '../src/purchases/googlePlay/googlePlayGateway';
 import { DAY_MS, getFutureDate } from '../src/time';
+import { STEP_TIMEOUT_MS } from './waitUntil';
 
 const PACKAGE_NAME = 'app.wordfinder';
 const PURCHASES_PATH = `/androidpublisher/v3/applications/${PACKAGE_NAME}/purchases`;
@@ -143,10 +144,11 @@ export function setUpGooglePlayMock(server) {
       // The default `fetchImplementation` is loaded by a dynamic import, which Jest does not support.
       clientOptions: { auth: authClient, rootUrl: url, fetchImplementation: fetch },
       pushAuthentication: {
-        keySet: createRemoteJWKSet(new URL('/certs', url)),
+        keySet: createRemoteJWKSet(new URL('/certs', url), { timeoutDuration: STEP_TIMEOUT_MS }),
         audience: PUSH_CLAIMS.aud,
         serviceAccountEmail: PUSH_CLAIMS.email,
       },
+      timeoutMs: STEP_TIMEOUT_MS,
     });
   });
 

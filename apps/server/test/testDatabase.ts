@@ -3,10 +3,16 @@ import { randomBytes } from 'node:crypto';
 import { readDevelopmentConfig } from '../dev/config';
 import { createDatabaseIfMissing, describeConnectionError } from '../dev/databaseAdministration';
 
-/** Creates an empty database on the server of `DATABASE_URL` and returns its URL. */
-export async function createTestDatabase(): Promise<string> {
+/** Returns the URL of a database that does not exist yet, on the server of `DATABASE_URL`. */
+export function generateDatabaseUrl(): URL {
   const url = new URL(readDevelopmentConfig().DATABASE_URL);
   url.pathname = `/word_finder_test_${randomBytes(8).toString('hex')}`;
+  return url;
+}
+
+/** Creates an empty database and returns its URL. */
+export async function createTestDatabase(): Promise<string> {
+  const url = generateDatabaseUrl();
   try {
     await createDatabaseIfMissing(url.href);
   } catch (error) {

@@ -87,7 +87,10 @@ export function setUpTestServer() {
   }
 
   beforeAll(async () => {
-    server.databaseUrl = await createTestDatabase();
+    const url = new URL(await createTestDatabase());
+    // No test crashes PostgreSQL, so a commit need not wait for the disk.
+    url.searchParams.set('options', '--synchronous_commit=off');
+    server.databaseUrl = url.href;
     server.database = openDatabase(server.databaseUrl, logger);
     await migrateDatabase(server.database);
   });

@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
+import { sql } from 'kysely';
 
 import { advanceClock } from '../../test/clock';
 import { BOARD } from '../../test/recognitionWorker.fake.cjs';
 import { setUpTestServer } from '../../test/testServer';
+import { waitUntil } from '../../test/waitUntil';
 import { ApiError } from '../apiError';
 import { purgeExpiredData } from '../jobs/purge';
 import { syncPurchase } from '../purchases/purchaseSync';
 import { HOUR_MS } from '../time';
 import { isFreeScanAvailable } from './balance';
+import { hashInstallId } from './installs';
 import { getLocalDay } from './localDay';
 import { admitScan, cancelScan, failScan, settleScan } from './scanLedger';
 
@@ -24,6 +27,18 @@ function runConcurrently(count, operation) {
 function createScan(installHash) {
   const key = { installHash, requestId: randomUUID() };
   return { key, imageHash: 'image', localDate: getLocalDay(0).localDate };
+}
+
+async function submitReceipt(installHash, receipt) {
+  const reference = await server.dependencies.storeGateways.apple.verifyReceipt(receipt);
+  await syncPurchase(server.dependencies, reference, installHash);
+}
+
+async function isQueryWaitingForLock() {
+  const { rows } = await sql`
+    SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
+  `.execute(server.database);
+  return rows.length > 0;
 }
 
 function countSuccesses(responses) {
@@ -60,6 +75,23 @@ test('gives 10 scans in total to 30 installs that replay one receipt for 10', as
   expect(countSuccesses(responses)).toBe(10);
 });
 
+test('does not spend a pack whose refund commits during settlement', async () => {
+  const client = server.createClient();
+  await client.requestScan();
+  await client.purchaseProduct('scans_10');
+  const scan = createScan(hashInstallId(client.installId));
+  await admitScan(server.database, scan);
+
+  let settlement;
+  await server.database.transaction().execute(async (refund) => {
+    await refund.updateTable('purchases').set({ creditsRevoked: 10 }).execute();
+    settlement = settleScan(server.database, scan, BOARD).catch((error) => error);
+    await waitUntil(isQueryWaitingForLock);
+  });
+
+  expect(await settlement).toMatchObject({ code: 'no_credit' });
+});
+
 test('leaves the credit unspent in 200 races between cancellation and settlement', async () => {
   const { database } = server;
   for (let raceIndex = 0; raceIndex < 200; raceIndex += 1) {
@@ -87,10 +119,6 @@ test(
       const hash = `install-${index}`;
       return { hash, scan: createScan(hash) };
     });
-    async function submitReceipt(install, receipt) {
-      const reference = await server.dependencies.storeGateways.apple.verifyReceipt(receipt);
-      await syncPurchase(server.dependencies, reference, install.hash);
-    }
     function admitNewScan(install) {
       install.scan = createScan(install.hash);
       return admitScan(database, install.scan);
@@ -101,10 +129,10 @@ test(
       [30, ({ scan }) => settleScan(database, scan, BOARD)],
       [10, ({ scan }) => failScan(database, scan.key)],
       [10, ({ scan }) => cancelScan(database, scan.key)],
-      [5, (install, id) => submitReceipt(install, `dev:scans_10:${id}`)],
-      [1, (install, id) => submitReceipt(install, `dev:scans_10:${id}:refunded`)],
-      [1, (install, id) => submitReceipt(install, `dev:ultra_monthly:${id}`)],
-      [3, (install, id) => submitReceipt(install, `dev:ultra_monthly:${id}:refunded`)],
+      [5, ({ hash }, id) => submitReceipt(hash, `dev:scans_10:${id}`)],
+      [1, ({ hash }, id) => submitReceipt(hash, `dev:scans_10:${id}:refunded`)],
+      [1, ({ hash }, id) => submitReceipt(hash, `dev:ultra_monthly:${id}`)],
+      [3, ({ hash }, id) => submitReceipt(hash, `dev:ultra_monthly:${id}:refunded`)],
       [1, () => advanceClock(3 * HOUR_MS)],
       [1, () => purgeExpiredData(database)],
     ].map(([weight, operation]) => ({ weight, arbitrary: fc.constant(operation) }));

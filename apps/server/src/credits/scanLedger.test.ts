@@ -91,6 +91,17 @@ describe('deadline', () => {
     expect(overdueResponse.body.code).toBe('scan_timeout');
     expect(await client.getBalance()).toMatchObject({ freeScanAvailable: false, packCredits: 10 });
   });
+
+  test('gives an overdue attempt the result for which its retry was charged', async () => {
+    server.runDuringNextRecognition(async () => {
+      advanceClock(SCAN_DEADLINE_MS);
+      await client.requestScan({ requestId });
+    });
+
+    const overdueResponse = await client.requestScan({ requestId });
+
+    expect(overdueResponse.body).toMatchObject({ grid: BOARD.grid, usedCredit: 'free' });
+  });
 });
 
 describe('cancellation', () => {
@@ -154,6 +165,16 @@ describe('cancellation', () => {
       usedCredit: 'free',
       balance: { freeScanAvailable: false },
     });
+  });
+
+  test("does not count another install's refunds toward the limit", async () => {
+    const otherClient = server.createClient();
+    await voidScans(3);
+    await otherClient.requestScan({ requestId });
+
+    const response = await otherClient.cancelScan(requestId);
+
+    expect(response.body.outcome).toBe('cancelled');
   });
 
   test('refunds again 24 hours after the third refund', async () => {

@@ -69,6 +69,10 @@ export function settleScan(
   return runWithInstallLock(database, key.installHash, async (transaction) => {
     const request = await findRequest(transaction, key);
     assertNotCancelled(request);
+    // An overdue attempt can overlap its retry.
+    if (request?.result) {
+      return request.result;
+    }
     if (request?.state !== 'running' || request.deadlineAt <= new Date()) {
       throw new ApiError('scan_timeout', `The scan exceeded its ${SCAN_DEADLINE_MS} ms deadline.`);
     }

@@ -37,3 +37,11 @@ test('reads the root certificates from a directory that also holds other files',
 test('names a certificate directory that holds no certificate', () => {
   expect(() => createProductionGateways(config)).toThrow('APPLE_ROOT_CERTIFICATE_DIRECTORY');
 });
+
+test('names a malformed key file without quoting its content', () => {
+  createFile('key.json', '{"private_key": secret}');
+
+  expect(() => createProductionGateways(config)).toThrow(
+    /^GOOGLE_SERVICE_ACCOUNT_KEY_FILE (?!.*secret)/,
+  );
+});

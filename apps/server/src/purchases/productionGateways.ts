@@ -6,16 +6,18 @@ import { createRemoteJWKSet } from 'jose';
 import { z } from 'zod';
 
 import type { StoreConfig } from '../config';
+import { SECOND_MS } from '../time';
 import { createAppStoreGateway } from './appStore/appStoreGateway';
 import { createGooglePlayGateway } from './googlePlay/googlePlayGateway';
-import { STORE_TIMEOUT_MS, type StoreGateways } from './storeGateway';
+import type { StoreGateways } from './storeGateway';
+
+/** A scan may wait for one store request, within the app's timeout. */
+const STORE_TIMEOUT_MS = 5 * SECOND_MS;
 
 const serviceAccountKeySchema = z.object({ client_email: z.email(), private_key: z.string() });
 
 export function createProductionGateways(config: StoreConfig): StoreGateways {
-  const serviceAccountKey = serviceAccountKeySchema.parse(
-    JSON.parse(readFileSync(config.GOOGLE_SERVICE_ACCOUNT_KEY_FILE, 'utf8')),
-  );
+  const serviceAccountKey = readServiceAccountKey(config.GOOGLE_SERVICE_ACCOUNT_KEY_FILE);
 
   return {
     apple: createAppStoreGateway({
@@ -28,6 +30,7 @@ export function createProductionGateways(config: StoreConfig): StoreGateways {
       enableOnlineChecks: true,
       productionUrl: 'https://api.storekit.apple.com',
       sandboxUrl: 'https://api.storekit-sandbox.apple.com',
+      timeoutMs: STORE_TIMEOUT_MS,
     }),
     google: createGooglePlayGateway({
       packageName: config.GOOGLE_PACKAGE_NAME,
@@ -45,8 +48,21 @@ export function createProductionGateways(config: StoreConfig): StoreGateways {
         audience: config.GOOGLE_PUSH_AUDIENCE,
         serviceAccountEmail: config.GOOGLE_PUSH_SERVICE_ACCOUNT_EMAIL,
       },
+      timeoutMs: STORE_TIMEOUT_MS,
     }),
   };
+}
+
+function readServiceAccountKey(filePath: string): z.infer<typeof serviceAccountKeySchema> {
+  const text = readFileSync(filePath, 'utf8');
+  try {
+    return serviceAccountKeySchema.parse(JSON.parse(text));
+  } catch {
+    // A `SyntaxError` would quote part of the private key.
+    throw new Error(
+      `GOOGLE_SERVICE_ACCOUNT_KEY_FILE "${filePath}" is not a JSON service account key.`,
+    );
+  }
 }
 
 function readRootCertificates(directory: string): Buffer[] {

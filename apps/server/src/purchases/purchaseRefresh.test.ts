@@ -51,6 +51,14 @@ describe('when the period of a subscription has just ended', () => {
     expect(response).toMatchObject({ status: 503, body: { code: 'store_unavailable' } });
   });
 
+  test('an outage has no effect on another install', async () => {
+    googlePlay.failingMethods = ['GET'];
+
+    const response = await server.createClient().requestScan();
+
+    expect(response.body.usedCredit).toBe('free');
+  });
+
   test('an outage has no effect once the store has confirmed its expiry', async () => {
     subscription.subscriptionState = 'SUBSCRIPTION_STATE_EXPIRED';
     await client.getBalance();

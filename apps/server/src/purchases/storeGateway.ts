@@ -1,10 +1,6 @@
 import type { ProductId, Store } from '@word-finder/contract';
 
 import type { PurchaseReference } from '../database/schema';
-import { SECOND_MS } from '../time';
-
-/** A scan may wait for one store request, within the app's timeout. */
-export const STORE_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** The state of a purchase, as its store reported it at `observedAt`. */
 export interface StorePurchase {

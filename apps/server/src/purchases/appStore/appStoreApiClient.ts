@@ -9,7 +9,6 @@ import {
 import fetch, { type Response } from 'node-fetch';
 
 import { ApiError } from '../../apiError';
-import { STORE_TIMEOUT_MS } from '../storeGateway';
 
 const UNKNOWN_PURCHASE_ERRORS: readonly (number | null)[] = [
   APIError.ACCOUNT_NOT_FOUND,
@@ -17,21 +16,24 @@ const UNKNOWN_PURCHASE_ERRORS: readonly (number | null)[] = [
   APIError.TRANSACTION_ID_NOT_FOUND,
 ];
 
-export interface AppStoreCredentials {
+export interface AppStoreClientOptions {
   bundleId: string;
   issuerId: string;
   keyId: string;
   privateKey: string;
+  timeoutMs: number;
 }
 
 /** Adds a timeout and a base URL, which the library's client does not offer as options. */
 export class AppStoreApiClient extends AppStoreServerAPIClient {
   private readonly baseUrl: string;
+  private readonly timeoutMs: number;
 
-  constructor(credentials: AppStoreCredentials, environment: Environment, baseUrl: string) {
-    const { privateKey, keyId, issuerId, bundleId } = credentials;
+  constructor(options: AppStoreClientOptions, environment: Environment, baseUrl: string) {
+    const { privateKey, keyId, issuerId, bundleId } = options;
     super(privateKey, keyId, issuerId, bundleId, environment);
     this.baseUrl = baseUrl;
+    this.timeoutMs = options.timeoutMs;
   }
 
   protected override makeFetchRequest(
@@ -45,7 +47,7 @@ export class AppStoreApiClient extends AppStoreServerAPIClient {
       method,
       body,
       headers,
-      timeout: STORE_TIMEOUT_MS,
+      timeout: this.timeoutMs,
     });
   }
 }

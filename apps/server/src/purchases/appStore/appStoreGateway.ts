@@ -13,11 +13,11 @@ import type { StoreEvent, StoreGateway, StorePurchase } from '../storeGateway';
 import {
   AppStoreApiClient,
   convertRequestError,
-  type AppStoreCredentials,
+  type AppStoreClientOptions,
 } from './appStoreApiClient';
 import { convertPack, convertSubscription, getPurchaseReference } from './appStorePurchase';
 
-interface AppStoreOptions extends AppStoreCredentials {
+interface AppStoreOptions extends AppStoreClientOptions {
   appAppleId: number;
   rootCertificates: Buffer[];
   /** Checks the certificates of receipts and notifications for revocation, with OCSP. */

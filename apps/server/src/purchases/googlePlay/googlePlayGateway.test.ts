@@ -27,6 +27,16 @@ describe('token', () => {
     expect(response).toMatchObject({ status: 422, body: { code: 'invalid_receipt' } });
   });
 
+  test.each([
+    ['a dot segment', '..'],
+    ['an unpaired surrogate', '\ud800'],
+    ['too long for a URL', 'A'.repeat(20_000)],
+  ])('is rejected if it is %s', async (_description, token) => {
+    const response = await client.submitReceipt('google', 'scans_10', token);
+
+    expect(response).toMatchObject({ status: 422, body: { code: 'invalid_receipt' } });
+  });
+
   test('is not interpreted as part of a URL', async () => {
     const pack = googlePlay.createPack();
 

@@ -2,34 +2,41 @@ import { androidpublisher, type androidpublisher_v3 } from '@googleapis/androidp
 import { isPackProductId } from '@word-finder/contract';
 
 import { ApiError } from '../../apiError';
-import { STORE_TIMEOUT_MS, type StoreGateway } from '../storeGateway';
+import type { StoreGateway } from '../storeGateway';
 import { authenticatePush, decodeEvent, type PushAuthentication } from './googlePlayNotification';
 import { convertPack, convertSubscription, createPurchaseReference } from './googlePlayPurchase';
 
 /** A malformed token, an unknown one, and one that expired too long ago to be queried. */
 const INVALID_TOKEN_STATUSES: readonly (number | undefined)[] = [400, 404, 410];
+/** A token must fit in one path segment of a URL. Any other would fail like an outage. */
+const TOKEN_PATTERN = /^(?!\.+$)[!-~]{1,2048}$/;
 
 interface GooglePlayOptions {
   packageName: string;
   clientOptions: Omit<androidpublisher_v3.Options, 'version'>;
   pushAuthentication: PushAuthentication;
+  timeoutMs: number;
 }
 
 export function createGooglePlayGateway({
   packageName,
   clientOptions,
   pushAuthentication,
+  timeoutMs,
 }: GooglePlayOptions): StoreGateway {
   const { purchases } = androidpublisher({
     ...clientOptions,
     version: 'v3',
-    timeout: STORE_TIMEOUT_MS,
+    timeout: timeoutMs,
     retry: false,
   });
 
   return {
     // A purchase token is opaque: `fetchPurchase` rejects one that Google Play did not issue.
     async verifyReceipt(purchaseToken, productId) {
+      if (!TOKEN_PATTERN.test(purchaseToken)) {
+        throw new ApiError('invalid_receipt', 'receipt is not a purchase token.');
+      }
       return createPurchaseReference(
         purchaseToken,
         isPackProductId(productId) ? 'pack' : 'subscription',

@@ -32,6 +32,16 @@ describe('purchase notification', () => {
     expect(googlePlay.finalizationPaths).toHaveLength(1);
   });
 
+  test('delivers nothing to an install with another account token', async () => {
+    const otherClient = server.createClient();
+    await otherClient.getBalance();
+
+    await pushNotification(notification);
+    await server.runDueJobs();
+
+    expect(await otherClient.getBalance()).toMatchObject({ packCredits: 0 });
+  });
+
   test('leaves a pack without an account token for the app to claim', async () => {
     pack.obfuscatedExternalAccountId = undefined;
     await pushNotification(notification);
