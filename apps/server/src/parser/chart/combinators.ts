@@ -5,7 +5,7 @@ import { createSequenceRule, type Step } from './sequenceRule';
 
 type Operand = Terminal | Rule<unknown>;
 
-/** A part of a `sequence` that may be absent. Its value is then `defaultValue`. */
+/** A part of a `matchSequence` that may be absent. Its value is then `defaultValue`. */
 export interface Optional<Value> {
   rule: Rule<Value>;
   defaultValue: Value;
@@ -14,7 +14,7 @@ export interface Optional<Value> {
 type Element = Operand | Optional<unknown>;
 type ValueOf<Source> = Source extends Rule<infer Value> | Optional<infer Value> ? Value : string;
 
-/** An argument of `sequence`. `{ name: element }` captures the element's value as `name`. */
+/** An argument of `matchSequence`. `{ name: element }` captures the element's value as `name`. */
 type Part = Element | Record<string, Element>;
 type Captures<Parts> = Parts extends [infer First, ...infer Rest]
   ? (First extends Element ? unknown : { [Name in keyof First]: ValueOf<First[Name]> }) &
@@ -38,7 +38,7 @@ function toStep(part: Part): Step {
 }
 
 /** Matches `parts` in order, of which one must not be optional. The value holds the captures. */
-export function sequence<Parts extends Part[]>(...parts: Parts): Rule<Captures<Parts>> {
+export function matchSequence<Parts extends Part[]>(...parts: Parts): Rule<Captures<Parts>> {
   return createSequenceRule(parts.map(toStep)) as Rule<Captures<Parts>>;
 }
 
@@ -61,19 +61,19 @@ export function oneOf<Operands extends Operand[]>(
   });
 }
 
-export function optional<Operands extends Operand[]>(
+export function matchOptional<Operands extends Operand[]>(
   ...operands: Operands
 ): Optional<ValueOf<Operands[number]> | undefined> {
   return { rule: oneOf(...operands), defaultValue: undefined };
 }
 
-/** Is like `optional`, but its value is whether one of `operands` is present. */
-export function flag(...operands: Operand[]): Optional<boolean> {
-  return { rule: map(oneOf(...operands), () => true), defaultValue: false };
+/** Is like `matchOptional`, but its value is whether one of `operands` is present. */
+export function matchFlag(...operands: Operand[]): Optional<boolean> {
+  return { rule: mapRule(oneOf(...operands), () => true), defaultValue: false };
 }
 
 /** Converts the value of each match of `operand`. A `null` result rejects the match. */
-export function map<Source extends Operand, Value>(
+export function mapRule<Source extends Operand, Value>(
   operand: Source,
   convertValue: (value: ValueOf<Source>) => Value | null,
 ): Rule<Value> {
@@ -91,7 +91,7 @@ export function map<Source extends Operand, Value>(
 }
 
 /** Adds `penalty` to the cost of each match of `operand`. */
-export function penalize<Source extends Operand>(
+export function addPenalty<Source extends Operand>(
   operand: Source,
   penalty: number | ((value: ValueOf<Source>) => number),
 ): Rule<ValueOf<Source>> {
@@ -106,7 +106,7 @@ export function penalize<Source extends Operand>(
 }
 
 /** Matches `rule` one or more times, and combines the values from right to left. */
-export function fold<Value>(
+export function foldRule<Value>(
   rule: Rule<Value>,
   combineValues: (head: Value, tail: Value) => Value,
 ): Rule<Value> {
@@ -124,9 +124,9 @@ export function fold<Value>(
 }
 
 /** Matches `rule` one or more times. The value lists the values of the matches. */
-export function repeat<Value>(rule: Rule<Value>): Rule<Value[]> {
-  return fold(
-    map(rule, (value) => [value]),
+export function repeatRule<Value>(rule: Rule<Value>): Rule<Value[]> {
+  return foldRule(
+    mapRule(rule, (value) => [value]),
     (head, tail) => [...head, ...tail],
   );
 }

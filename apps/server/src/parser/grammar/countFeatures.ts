@@ -1,6 +1,6 @@
 import { MAX_WORD_LENGTH, MIN_WORD_LENGTH } from '@word-finder/engine/rules';
 import type { WordFilter } from '@word-finder/engine/search';
-import { map, oneOf, optional, penalize, sequence } from '../chart/combinators';
+import { mapRule, oneOf, matchOptional, addPenalty, matchSequence } from '../chart/combinators';
 import type { Rule } from '../chart/rule';
 import { COSTS } from '../costs';
 import { createSubstringFeature, type Feature } from './feature';
@@ -10,7 +10,7 @@ import {
   comparison,
   createBareQuantity,
   createQuantity,
-  quantify,
+  quantifyUnit,
   quantity,
   type Quantity,
 } from './quantities';
@@ -60,17 +60,17 @@ function createLetterCountFeature(letter: string, { counts, isBare }: Quantity):
     : null;
 }
 
-const lengthUnit = oneOf(sequence(letterNoun, optional('length')), 'length');
+const lengthUnit = oneOf(matchSequence(letterNoun, matchOptional('length')), 'length');
 
 /** "5 letters", "length 4 to 6", "longer than 8". */
-const length = map(
+const length = mapRule(
   oneOf(
-    quantify(lengthUnit),
-    map(
-      sequence('length', optional('of', 'be'), { quantity }, optional(letterNoun)),
+    quantifyUnit(lengthUnit),
+    mapRule(
+      matchSequence('length', matchOptional('of', 'be'), { quantity }, matchOptional(letterNoun)),
       (match) => match.quantity,
     ),
-    penalize(comparison, COSTS.rareForm),
+    addPenalty(comparison, COSTS.rareForm),
   ),
   ({ counts }): Feature => ({
     present: requireLength(counts),
@@ -79,37 +79,37 @@ const length = map(
 );
 
 /** "3 vowels", "at most two consonants". */
-const classCount = map(quantify(letterClass), ({ unit, counts }) =>
+const classCount = mapRule(quantifyUnit(letterClass), ({ unit, counts }) =>
   createCountFeature(unit, counts),
 );
 
 /** "a vowel", "vowels". */
-export const classFeature: Rule<Feature> = map(
-  sequence(optional('article'), { letters: letterClass }),
+export const classFeature: Rule<Feature> = mapRule(
+  matchSequence(matchOptional('article'), { letters: letterClass }),
   ({ letters }) => createCountFeature(letters, listCountsFrom(1)),
 );
 
-const countedLetter = map(
-  sequence(optional('of', 'article'), optional(letterNoun), {
+const countedLetter = mapRule(
+  matchSequence(matchOptional('of', 'article'), matchOptional(letterNoun), {
     letter: oneOf('spelledLetters', 'pluralLetter'),
   }),
   ({ letter }) => letter,
 );
 
 const frequency: Rule<Quantity> = oneOf(
-  quantify(oneOf('times')),
-  map(
-    sequence(
+  quantifyUnit(oneOf('times')),
+  mapRule(
+    matchSequence(
       {
-        qualifier: optional(
-          map(oneOf('exactly', 'only'), () => 'exactly'),
+        qualifier: matchOptional(
+          mapRule(oneOf('exactly', 'only'), () => 'exactly'),
           'atLeast',
         ),
       },
       {
         count: oneOf(
-          map('once', () => 1),
-          map('twice', () => 2),
+          mapRule('once', () => 1),
+          mapRule('twice', () => 2),
         ),
       },
     ),
@@ -118,30 +118,32 @@ const frequency: Rule<Quantity> = oneOf(
 );
 
 /** "5 letters q" is a length and a letter, whereas "2 letters e" counts the Es. */
-const letterCountWithNoun = map(
-  quantify(sequence(letterNoun, { letter: oneOf('spelledLetters', 'pluralLetter') })),
+const letterCountWithNoun = mapRule(
+  quantifyUnit(matchSequence(letterNoun, { letter: oneOf('spelledLetters', 'pluralLetter') })),
   (match) => (match.counts[0] <= 3 ? createLetterCountFeature(match.unit.letter, match) : null),
 );
 
 /** "two e's", "the letter s three times", "zweimal E". */
 const letterCount = oneOf(
-  map(
-    quantify(sequence(optional('of'), { letter: oneOf('spelledLetters', 'pluralLetter') })),
+  mapRule(
+    quantifyUnit(
+      matchSequence(matchOptional('of'), { letter: oneOf('spelledLetters', 'pluralLetter') }),
+    ),
     (match) => createLetterCountFeature(match.unit.letter, match),
   ),
-  penalize(letterCountWithNoun, COSTS.rareForm),
-  map(
+  addPenalty(letterCountWithNoun, COSTS.rareForm),
+  mapRule(
     oneOf(
-      sequence({ letter: countedLetter }, optional('repeated'), { frequency }),
-      sequence({ frequency }, { letter: countedLetter }),
+      matchSequence({ letter: countedLetter }, matchOptional('repeated'), { frequency }),
+      matchSequence({ frequency }, { letter: countedLetter }),
     ),
     (match) => createLetterCountFeature(match.letter, match.frequency),
   ),
-  map(
-    penalize(
+  mapRule(
+    addPenalty(
       oneOf(
-        sequence('repeated', { letter: countedLetter }),
-        sequence({ letter: countedLetter }, 'repeated'),
+        matchSequence('repeated', { letter: countedLetter }),
+        matchSequence({ letter: countedLetter }, 'repeated'),
       ),
       COSTS.uncommonForm,
     ),
@@ -158,10 +160,10 @@ function listRuns(letters: string, runLength: number): string[] {
 const runMember = oneOf('vowel', 'consonant', 'singleLetter', 'pluralLetter');
 
 /** "two o's in a row", "three consecutive vowels". */
-const run = map(
+const run = mapRule(
   oneOf(
-    sequence({ count: cardinal }, { letters: runMember }, 'adjacent'),
-    sequence({ count: cardinal }, 'adjacent', { letters: runMember }),
+    matchSequence({ count: cardinal }, { letters: runMember }, 'adjacent'),
+    matchSequence({ count: cardinal }, 'adjacent', { letters: runMember }),
   ),
   ({ count, letters }) =>
     count > 1 && count <= MAX_WORD_LENGTH && letters.length ** count <= MAX_RUN_ALTERNATIVE_COUNT

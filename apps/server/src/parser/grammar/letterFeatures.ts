@@ -1,5 +1,12 @@
 import type { WordFilter } from '@word-finder/engine/search';
-import { flag, map, oneOf, optional, penalize, sequence } from '../chart/combinators';
+import {
+  matchFlag,
+  mapRule,
+  oneOf,
+  matchOptional,
+  addPenalty,
+  matchSequence,
+} from '../chart/combinators';
 import type { Rule } from '../chart/rule';
 import { removeDuplicateLetters, removeLetters } from '../constraint';
 import { COSTS } from '../costs';
@@ -36,31 +43,38 @@ function excludeLetters({ groups, hasSequence, hasLettersNoun }: LetterList): Wo
 }
 
 /** "q", "j or z", "ough". */
-export const listFeature: Rule<Feature> = map(letterList, (list) => ({
+export const listFeature: Rule<Feature> = mapRule(letterList, (list) => ({
   present: requireLetters(list),
   absent: excludeLetters(list),
 }));
 
-const conjunctiveLetters = map(letterList, (list) =>
+const conjunctiveLetters = mapRule(letterList, (list) =>
   isDisjunction(list) ? null : list.groups.join(''),
 );
 
-const severalLetters = map(conjunctiveLetters, (letters) => (letters.length > 1 ? letters : null));
+const severalLetters = mapRule(conjunctiveLetters, (letters) =>
+  letters.length > 1 ? letters : null,
+);
 
 /** "s and t together", "the sequence o u g h". */
-const adjacentLetters = map(
+const adjacentLetters = mapRule(
   oneOf(
-    sequence({ letters: severalLetters }, 'adjacent', optional('inOrder')),
-    sequence(optional('article'), optional('letter', 'letters'), oneOf('sequence', 'adjacent'), {
-      letters: severalLetters,
-    }),
+    matchSequence({ letters: severalLetters }, 'adjacent', matchOptional('inOrder')),
+    matchSequence(
+      matchOptional('article'),
+      matchOptional('letter', 'letters'),
+      oneOf('sequence', 'adjacent'),
+      {
+        letters: severalLetters,
+      },
+    ),
   ),
   ({ letters }) => createSubstringFeature([letters]),
 );
 
 /** "a, b and c in that order". */
-const orderedLetters = map(
-  sequence({ letters: severalLetters }, 'inOrder'),
+const orderedLetters = mapRule(
+  matchSequence({ letters: severalLetters }, 'inOrder'),
   ({ letters }): Feature => ({
     present: [{ type: 'pattern', pattern: `*${[...letters].join('*')}*` }],
     absent: null,
@@ -68,24 +82,30 @@ const orderedLetters = map(
 );
 
 /** "aer in any order". */
-const unorderedLetters = map(
-  sequence({ letters: conjunctiveLetters }, 'anyOrder'),
+const unorderedLetters = mapRule(
+  matchSequence({ letters: conjunctiveLetters }, 'anyOrder'),
   ({ letters }): Feature => ({ present: [{ type: 'contains', letters }], absent: null }),
 );
 
-const singleGroup = map(letterList, ({ groups }) => (groups.length === 1 ? groups[0] : null));
+const singleGroup = mapRule(letterList, ({ groups }) => (groups.length === 1 ? groups[0] : null));
 
 /** "q followed by u", "q not followed by u", "q without a u after it". */
-const successor = map(
+const successor = mapRule(
   oneOf(
-    sequence({ letters: singleGroup }, optional('but'), { isNegated: negation }, 'followedBy', {
-      next: letterList,
-    }),
-    sequence(
+    matchSequence(
       { letters: singleGroup },
-      optional('but', 'and', 'with'),
-      { isNegated: flag('not', 'without') },
-      optional('have'),
+      matchOptional('but'),
+      { isNegated: negation },
+      'followedBy',
+      {
+        next: letterList,
+      },
+    ),
+    matchSequence(
+      { letters: singleGroup },
+      matchOptional('but', 'and', 'with'),
+      { isNegated: matchFlag('not', 'without') },
+      matchOptional('have'),
       { next: letterList },
       'follows',
     ),
@@ -99,37 +119,37 @@ const successor = map(
 );
 
 const onlyClass = oneOf(
-  sequence('only', optional('article'), { letters: classNoun }),
-  sequence({ letters: classNoun }, 'only'),
+  matchSequence('only', matchOptional('article'), { letters: classNoun }),
+  matchSequence({ letters: classNoun }, 'only'),
 );
-const bareClass = sequence({ letters: classNoun });
+const bareClass = matchSequence({ letters: classNoun });
 
 /** "y as the only vowel", "the only vowel is a", "no vowels except e". */
-const soleClassMembers = map(
+const soleClassMembers = mapRule(
   oneOf(
-    sequence({ list: letterList }, oneOf('at', 'be'), optional('article'), {
+    matchSequence({ list: letterList }, oneOf('at', 'be'), matchOptional('article'), {
       letterClass: onlyClass,
     }),
-    sequence({ letterClass: onlyClass }, optional('be'), { list: letterList }),
-    sequence({ letterClass: bareClass }, { list: letterList }, 'only'),
-    sequence(
+    matchSequence({ letterClass: onlyClass }, matchOptional('be'), { list: letterList }),
+    matchSequence({ letterClass: bareClass }, { list: letterList }, 'only'),
+    matchSequence(
       'only',
-      optional('with', 'have', 'contain', 'use'),
+      matchOptional('with', 'have', 'contain', 'use'),
       { list: letterList },
       {
         letterClass: bareClass,
       },
     ),
-    sequence(
+    matchSequence(
       'only',
       oneOf('with', 'have', 'contain', 'use'),
-      optional('article'),
+      matchOptional('article'),
       { letterClass: bareClass },
       {
         list: letterList,
       },
     ),
-    sequence(oneOf('not', 'without'), { letterClass: bareClass }, oneOf('except', 'but'), {
+    matchSequence(oneOf('not', 'without'), { letterClass: bareClass }, oneOf('except', 'but'), {
       list: letterList,
     }),
   ),
@@ -146,17 +166,22 @@ const soleClassMembers = map(
 
 const permittedLetters = oneOf(
   classNoun,
-  map(letterList, ({ groups }) => (groups.join('').length > 1 ? groups.join('') : null)),
+  mapRule(letterList, ({ groups }) => (groups.join('').length > 1 ? groups.join('') : null)),
 );
 
 /** "only the letters a, b and c", "vowels only". */
-const onlyLetters = map(
+const onlyLetters = mapRule(
   oneOf(
-    sequence('only', optional('make'), optional('with', 'have', 'contain', 'use', 'from'), {
-      letters: permittedLetters,
-    }),
-    sequence({ letters: permittedLetters }, 'only'),
-    sequence('all', { letters: 'consonant' }),
+    matchSequence(
+      'only',
+      matchOptional('make'),
+      matchOptional('with', 'have', 'contain', 'use', 'from'),
+      {
+        letters: permittedLetters,
+      },
+    ),
+    matchSequence({ letters: permittedLetters }, 'only'),
+    matchSequence('all', { letters: 'consonant' }),
   ),
   ({ letters }): Feature => ({
     present: [{ type: 'onlyLetters', letters: removeDuplicateLetters(letters) }],
@@ -165,17 +190,17 @@ const onlyLetters = map(
 );
 
 /** "all five vowels", "all the vowels in order". */
-const allVowels = map(
-  sequence(
+const allVowels = mapRule(
+  matchSequence(
     oneOf(
-      sequence('all', optional('and'), optional('article'), optional('number')),
-      sequence(
+      matchSequence('all', matchOptional('and'), matchOptional('article'), matchOptional('number')),
+      matchSequence(
         'article',
-        map('number', (count) => count === '5' || null),
+        mapRule('number', (count) => count === '5' || null),
       ),
     ),
     'vowel',
-    { order: optional('inOrder') },
+    { order: matchOptional('inOrder') },
   ),
   ({ order }): Feature => ({
     present: [
@@ -194,6 +219,6 @@ export const qualifiedLetterFeature: Rule<Feature> = oneOf(
   unorderedLetters,
   successor,
   soleClassMembers,
-  penalize(onlyLetters, COSTS.punctuation),
+  addPenalty(onlyLetters, COSTS.punctuation),
   allVowels,
 );

@@ -1,4 +1,12 @@
-import { flag, map, oneOf, optional, penalize, repeat, sequence } from '../chart/combinators';
+import {
+  matchFlag,
+  mapRule,
+  oneOf,
+  matchOptional,
+  addPenalty,
+  repeatRule,
+  matchSequence,
+} from '../chart/combinators';
 import type { Rule } from '../chart/rule';
 import { removeDuplicateLetters, removeLetters } from '../constraint';
 import { COSTS } from '../costs';
@@ -18,64 +26,71 @@ export interface LetterList {
 
 export const classNoun = oneOf('vowel', 'consonant');
 
-const spelledGroup = map('spelledLetters', (letters) => ({ letters, isSequence: false }));
-const joinedGroup = map('joinedLetters', (letters) => ({ letters, isSequence: true }));
+const spelledGroup = mapRule('spelledLetters', (letters) => ({ letters, isSequence: false }));
+const joinedGroup = mapRule('joinedLetters', (letters) => ({ letters, isSequence: true }));
 
 // "Double V" is the name of W.
-const doubledGroup = map(
+const doubledGroup = mapRule(
   oneOf(
-    sequence('double', optional('letter', 'vowel', 'consonant'), {
+    matchSequence('double', matchOptional('letter', 'vowel', 'consonant'), {
       letter: oneOf('singleLetter', 'pluralLetter'),
     }),
-    penalize(sequence({ letter: 'singleLetter' }, 'double'), COSTS.ambiguousLetter),
+    addPenalty(matchSequence({ letter: 'singleLetter' }, 'double'), COSTS.ambiguousLetter),
   ),
   ({ letter }) => (letter === 'V' ? null : { letters: letter.repeat(2), isSequence: true }),
 );
 
-const redundantlyDoubledGroup = map(sequence('double', { group: joinedGroup }), ({ group }) =>
-  /^(.)\1$/.test(group.letters) ? group : null,
+const redundantlyDoubledGroup = mapRule(
+  matchSequence('double', { group: joinedGroup }),
+  ({ group }) => (/^(.)\1$/.test(group.letters) ? group : null),
 );
 
 const group = oneOf(spelledGroup, doubledGroup, redundantlyDoubledGroup, joinedGroup);
-const memberNoun = oneOf('letter', 'sequence', penalize(classNoun, COSTS.ambiguousLetter));
+const memberNoun = oneOf('letter', 'sequence', addPenalty(classNoun, COSTS.ambiguousLetter));
 
 const member = oneOf(
-  sequence({ group }),
-  sequence(optional('article'), memberNoun, { group }),
-  sequence('article', {
-    group: penalize(group, ({ isSequence }) => (isSequence ? COSTS.ambiguousLetter : 0)),
+  matchSequence({ group }),
+  matchSequence(matchOptional('article'), memberNoun, { group }),
+  matchSequence('article', {
+    group: addPenalty(group, ({ isSequence }) => (isSequence ? COSTS.ambiguousLetter : 0)),
   }),
 );
 
 const conjunction: Rule<Connective> = oneOf(
-  map('and', () => 'and' as const),
-  map('or', () => 'or' as const),
-  map('nor', () => 'nor' as const),
+  mapRule('and', () => 'and' as const),
+  mapRule('or', () => 'or' as const),
+  mapRule('nor', () => 'nor' as const),
 );
 
 export const listSeparator: Rule<Connective> = oneOf(
-  map(sequence(optional('comma'), { connective: conjunction }), ({ connective }) => connective),
-  map(penalize('comma', COSTS.listComma), () => 'comma' as const),
+  mapRule(
+    matchSequence(matchOptional('comma'), { connective: conjunction }),
+    ({ connective }) => connective,
+  ),
+  mapRule(addPenalty('comma', COSTS.listComma), () => 'comma' as const),
 );
 
 /** A disjunction may repeat the preposition: "with j or with z". */
 const memberSeparator = oneOf(
   listSeparator,
-  map(sequence({ connective: listSeparator }, oneOf('with', 'at', 'of')), ({ connective }) =>
-    connective === 'or' || connective === 'nor' ? connective : null,
+  mapRule(
+    matchSequence({ connective: listSeparator }, oneOf('with', 'at', 'of')),
+    ({ connective }) => (connective === 'or' || connective === 'nor' ? connective : null),
   ),
 );
 
 /** Prices a member that is a run of letters, since Italian "p e r t" is more likely one run. */
 function penalizeRun(penalty: number): typeof member {
-  return penalize(member, (match) =>
+  return addPenalty(member, (match) =>
     !match.group.isSequence && match.group.letters.length > 1 ? penalty : 0,
   );
 }
 
 /** A list does not change its conjunction, nor continue with commas after one. */
-const laterMembers = penalize(
-  repeat(sequence({ separator: memberSeparator }, { member: penalizeRun(COSTS.rareForm) })),
+const laterMembers = addPenalty(
+  repeatRule(
+    matchSequence({ separator: memberSeparator }, { member: penalizeRun(COSTS.rareForm) }),
+  ),
   (items) => {
     const isIrregular = items.some(
       ({ separator }, index) =>
@@ -88,23 +103,23 @@ const laterMembers = penalize(
 );
 
 const members = oneOf(
-  sequence({ first: penalizeRun(COSTS.ambiguousLetter) }, { rest: laterMembers }),
-  map(member, (first) => ({ first, rest: [] })),
+  matchSequence({ first: penalizeRun(COSTS.ambiguousLetter) }, { rest: laterMembers }),
+  mapRule(member, (first) => ({ first, rest: [] })),
 );
 
-const introducedMembers = sequence(
+const introducedMembers = matchSequence(
   {
-    quantifier: optional(
-      map('anyOf', () => 'any'),
-      sequence('all', 'of'),
+    quantifier: matchOptional(
+      mapRule('anyOf', () => 'any'),
+      matchSequence('all', 'of'),
     ),
   },
-  { noun: optional(sequence(optional('article'), 'letters')) },
+  { noun: matchOptional(matchSequence(matchOptional('article'), 'letters')) },
   { members },
 );
 
 /** "q", "an x", "the letters a, b and c", "ing or ed", "double l". */
-export const letterList: Rule<LetterList> = map(introducedMembers, (match): LetterList => {
+export const letterList: Rule<LetterList> = mapRule(introducedMembers, (match): LetterList => {
   const { quantifier, noun } = match;
   const { first, rest } = match.members;
   const groups = [first.group, ...rest.map((item) => item.member.group)];
@@ -126,19 +141,22 @@ export function isDisjunction({ connective }: Pick<LetterList, 'connective'>): b
   return connective === 'or' || connective === 'nor';
 }
 
-const letterY = sequence(
-  optional('article'),
-  map('singleLetter', (letter) => letter === 'Y' || null),
+const letterY = matchSequence(
+  matchOptional('article'),
+  mapRule('singleLetter', (letter) => letter === 'Y' || null),
 );
 
 /** "not counting y", "y counts". The value is whether Y belongs to the class. */
 const isYCounted: Rule<boolean> = oneOf(
-  map(oneOf(sequence('counting', letterY), sequence(letterY, 'counting')), () => true),
-  map(
+  mapRule(
+    oneOf(matchSequence('counting', letterY), matchSequence(letterY, 'counting')),
+    () => true,
+  ),
+  mapRule(
     oneOf(
-      sequence(oneOf('not', 'without'), 'counting', letterY),
-      sequence(letterY, 'not', 'counting'),
-      sequence(letterY, 'counting', 'not'),
+      matchSequence(oneOf('not', 'without'), 'counting', letterY),
+      matchSequence(letterY, 'not', 'counting'),
+      matchSequence(letterY, 'counting', 'not'),
     ),
     () => false,
   ),
@@ -147,12 +165,12 @@ const isYCounted: Rule<boolean> = oneOf(
 /** "vowels", "consonants", "vowels not counting y". The value is the letters of the class. */
 export const letterClass: Rule<string> = oneOf(
   classNoun,
-  map(
-    sequence(
+  mapRule(
+    matchSequence(
       { letters: classNoun },
-      optional('comma'),
+      matchOptional('comma'),
       { isCounted: isYCounted },
-      optional(sequence(optional('article'), classNoun)),
+      matchOptional(matchSequence(matchOptional('article'), classNoun)),
     ),
     ({ letters, isCounted }) =>
       isCounted ? removeDuplicateLetters(`${letters}Y`) : removeLetters(letters, 'Y'),
@@ -161,4 +179,4 @@ export const letterClass: Rule<string> = oneOf(
 
 export const letterNoun = oneOf('letter', 'letters');
 
-export const negation = flag('not', penalize('nor', COSTS.ambiguousLetter));
+export const negation = matchFlag('not', addPenalty('nor', COSTS.ambiguousLetter));

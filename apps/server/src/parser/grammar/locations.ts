@@ -1,4 +1,11 @@
-import { map, oneOf, optional, penalize, repeat, sequence } from '../chart/combinators';
+import {
+  mapRule,
+  oneOf,
+  matchOptional,
+  addPenalty,
+  repeatRule,
+  matchSequence,
+} from '../chart/combinators';
 import type { Rule } from '../chart/rule';
 import { COSTS } from '../costs';
 import { isDisjunction, letterNoun, listSeparator } from './letters';
@@ -17,35 +24,43 @@ export interface LocationList {
 export const FIRST_INDEX = 0;
 export const LAST_INDEX = -1;
 
-const ordinalNumber = map('ordinal', Number);
+const ordinalNumber = mapRule('ordinal', Number);
 const positionNoun = oneOf('position', letterNoun);
-const cardinalIndex = map(cardinal, (position) => (position > 0 ? position - 1 : null));
+const cardinalIndex = mapRule(cardinal, (position) => (position > 0 ? position - 1 : null));
 
 const ordinalIndex: Rule<Location> = oneOf(
-  map(ordinalNumber, (position) => (position > 0 ? position - 1 : null)),
-  map('last', () => LAST_INDEX),
-  map('secondLast', () => -2),
-  map('thirdLast', () => -3),
-  map('middle', () => 'middle' as const),
-  map(
-    sequence(
+  mapRule(ordinalNumber, (position) => (position > 0 ? position - 1 : null)),
+  mapRule('last', () => LAST_INDEX),
+  mapRule('secondLast', () => -2),
+  mapRule('thirdLast', () => -3),
+  mapRule('middle', () => 'middle' as const),
+  mapRule(
+    matchSequence(
       { position: ordinalNumber },
-      oneOf('last', sequence(optional(positionNoun), 'fromEnd')),
+      oneOf('last', matchSequence(matchOptional(positionNoun), 'fromEnd')),
     ),
     ({ position }) => (position > 0 ? -position : null),
   ),
 );
 
 const edgeIndex = oneOf(
-  map('start', () => FIRST_INDEX),
-  map('end', () => LAST_INDEX),
+  mapRule('start', () => FIRST_INDEX),
+  mapRule('end', () => LAST_INDEX),
 );
 
 /** "the first two letters", "les trois dernières lettres". */
-const edgeRange: Rule<Location[]> = map(
+const edgeRange: Rule<Location[]> = mapRule(
   oneOf(
-    sequence({ edge: ordinalIndex }, { count: cardinal }, optional('letters', 'position')),
-    sequence({ count: cardinal }, { edge: ordinalIndex }, optional('letters', 'position')),
+    matchSequence(
+      { edge: ordinalIndex },
+      { count: cardinal },
+      matchOptional('letters', 'position'),
+    ),
+    matchSequence(
+      { count: cardinal },
+      { edge: ordinalIndex },
+      matchOptional('letters', 'position'),
+    ),
   ),
   ({ edge, count }) => {
     if ((edge !== FIRST_INDEX && edge !== LAST_INDEX) || count < 2 || count > 8) {
@@ -56,15 +71,17 @@ const edgeRange: Rule<Location[]> = map(
   },
 );
 
-const singleLocation: Rule<Location> = map(
+const singleLocation: Rule<Location> = mapRule(
   oneOf(
-    sequence({ index: oneOf(ordinalIndex, edgeIndex) }, optional(positionNoun)),
-    sequence('position', optional('position'), { index: cardinalIndex }),
-    penalize(
+    matchSequence({ index: oneOf(ordinalIndex, edgeIndex) }, matchOptional(positionNoun)),
+    matchSequence('position', matchOptional('position'), { index: cardinalIndex }),
+    addPenalty(
       oneOf(
-        sequence(positionNoun, optional('at', 'of'), { index: oneOf(ordinalIndex, edgeIndex) }),
-        sequence(letterNoun, optional('position'), { index: cardinalIndex }),
-        sequence({ index: cardinalIndex }, 'position'),
+        matchSequence(positionNoun, matchOptional('at', 'of'), {
+          index: oneOf(ordinalIndex, edgeIndex),
+        }),
+        matchSequence(letterNoun, matchOptional('position'), { index: cardinalIndex }),
+        matchSequence({ index: cardinalIndex }, 'position'),
       ),
       COSTS.ambiguousLetter,
     ),
@@ -73,29 +90,38 @@ const singleLocation: Rule<Location> = map(
 );
 
 const member = oneOf(
-  map(
-    sequence(optional('at'), optional('article'), { indexes: oneOf(edgeRange, singleLocation) }),
+  mapRule(
+    matchSequence(matchOptional('at'), matchOptional('article'), {
+      indexes: oneOf(edgeRange, singleLocation),
+    }),
     ({ indexes }) => [indexes].flat(),
   ),
-  map(penalize(sequence('at', { index: cardinalIndex }), COSTS.lastResort), ({ index }) => [index]),
+  mapRule(
+    addPenalty(matchSequence('at', { index: cardinalIndex }), COSTS.lastResort),
+    ({ index }) => [index],
+  ),
 );
 
 /** A later member may be a bare number: "position 2 or 4". */
 const laterMember = oneOf(
-  penalize(member, COSTS.tieBreaker),
-  map(penalize(cardinalIndex, COSTS.tieBreaker), (index) => [index]),
+  addPenalty(member, COSTS.tieBreaker),
+  mapRule(addPenalty(cardinalIndex, COSTS.tieBreaker), (index) => [index]),
 );
 
 const firstMember = oneOf(
-  map(edgeIndex, (index) => ({ indexes: [index], isVerb: true })),
-  map(member, (indexes) => ({ indexes, isVerb: false })),
+  mapRule(edgeIndex, (index) => ({ indexes: [index], isVerb: true })),
+  mapRule(member, (indexes) => ({ indexes, isVerb: false })),
 );
 
 /** "starts", "at the end", "the second and fourth letters", "in position 2 or 4". */
-export const locationList: Rule<LocationList> = map(
-  sequence(
+export const locationList: Rule<LocationList> = mapRule(
+  matchSequence(
     { first: firstMember },
-    { rest: optional(repeat(sequence({ connective: listSeparator }, { indexes: laterMember }))) },
+    {
+      rest: matchOptional(
+        repeatRule(matchSequence({ connective: listSeparator }, { indexes: laterMember })),
+      ),
+    },
   ),
   ({ first, rest = [] }) => ({
     locations: [first, ...rest].flatMap(({ indexes }) => indexes),

@@ -1,4 +1,11 @@
-import { fold, map, oneOf, optional, penalize, sequence } from '../chart/combinators';
+import {
+  foldRule,
+  mapRule,
+  oneOf,
+  matchOptional,
+  addPenalty,
+  matchSequence,
+} from '../chart/combinators';
 import type { Rule } from '../chart/rule';
 import type { Constraint } from '../constraint';
 import { COSTS } from '../costs';
@@ -13,17 +20,19 @@ const MIN_SPACED_PATTERN_LENGTH = 3;
 const MAX_JOINED_CELL_LENGTH = 4;
 const MAX_WILDCARD_COUNT = 14;
 
-const countedBlanks = map(sequence({ count: cardinal }, 'blank'), ({ count }) =>
+const countedBlanks = mapRule(matchSequence({ count: cardinal }, 'blank'), ({ count }) =>
   count <= MAX_WILDCARD_COUNT ? '?'.repeat(count) : null,
 );
 
 const cell = oneOf(
   'singleLetter',
   'wildcard',
-  map(oneOf('blank', 'anyLetter'), () => '?'),
-  map('star', () => '*'),
+  mapRule(oneOf('blank', 'anyLetter'), () => '?'),
+  mapRule('star', () => '*'),
   countedBlanks,
-  map('joinedLetters', (letters) => (letters.length <= MAX_JOINED_CELL_LENGTH ? letters : null)),
+  mapRule('joinedLetters', (letters) =>
+    letters.length <= MAX_JOINED_CELL_LENGTH ? letters : null,
+  ),
 );
 
 function createCells(text: string): Cells {
@@ -34,14 +43,14 @@ function concatCells(head: Cells, tail: Cells): Cells {
   return { text: head.text + tail.text, hasWildcard: head.hasWildcard || tail.hasWildcard };
 }
 
-const laterCell = map(
-  sequence(optional(penalize('comma', COSTS.listComma), 'followedBy'), { text: cell }),
+const laterCell = mapRule(
+  matchSequence(matchOptional(addPenalty('comma', COSTS.listComma), 'followedBy'), { text: cell }),
   ({ text }) => createCells(text),
 );
 
 /** "s _ _ r _ e", "see blank tee", "b, two blanks, k". */
-const spacedPattern = map(
-  sequence({ first: cell }, { rest: fold(laterCell, concatCells) }),
+const spacedPattern = mapRule(
+  matchSequence({ first: cell }, { rest: foldRule(laterCell, concatCells) }),
   ({ first, rest }) => {
     const { text, hasWildcard } = concatCells(createCells(first), rest);
     return hasWildcard && text.length >= MIN_SPACED_PATTERN_LENGTH ? text : null;
@@ -49,11 +58,14 @@ const spacedPattern = map(
 );
 
 /** The value has `?` for one letter and `*` as typed. */
-export const pattern: Rule<string> = oneOf('typedPattern', penalize(spacedPattern, COSTS.rareForm));
+export const pattern: Rule<string> = oneOf(
+  'typedPattern',
+  addPenalty(spacedPattern, COSTS.rareForm),
+);
 
 /** After "matching", a final question mark is a wildcard. */
-const patternWithFinalWildcard = map(
-  sequence('pattern', { letters: 'joinedLetters' }, { blanks: 'trailingBlank' }),
+const patternWithFinalWildcard = mapRule(
+  matchSequence('pattern', { letters: 'joinedLetters' }, { blanks: 'trailingBlank' }),
   ({ letters, blanks }) => ({ text: letters + '?'.repeat(blanks.length) }),
 );
 
@@ -62,19 +74,21 @@ export function isRackLike(cells: string): boolean {
   return /^\p{L}+[?#]{1,2}$/u.test(cells);
 }
 
-const wholeWordPattern = map(
+const wholeWordPattern = mapRule(
   oneOf(
-    sequence(optional('with', 'have'), optional('pattern'), { text: pattern }),
-    sequence('possess', { text: map(pattern, (text) => (isRackLike(text) ? null : text)) }),
-    sequence('pattern', { text: 'wildcard' }),
+    matchSequence(matchOptional('with', 'have'), matchOptional('pattern'), { text: pattern }),
+    matchSequence('possess', {
+      text: mapRule(pattern, (text) => (isRackLike(text) ? null : text)),
+    }),
+    matchSequence('pattern', { text: 'wildcard' }),
     patternWithFinalWildcard,
   ),
   ({ text }): Constraint[] => [{ type: 'rawPattern', pattern: text }],
 );
 
 /** "containing a?b". */
-const containedPattern = map(
-  sequence('contain', { text: 'typedPattern' }),
+const containedPattern = mapRule(
+  matchSequence('contain', { text: 'typedPattern' }),
   ({ text }): Constraint[] | null =>
     /^[?*]|[?*]$/.test(text) ? null : [{ type: 'pattern', pattern: `*${text}*` }],
 );

@@ -1,4 +1,11 @@
-import { map, oneOf, optional, penalize, repeat, sequence } from '../chart/combinators';
+import {
+  mapRule,
+  oneOf,
+  matchOptional,
+  addPenalty,
+  repeatRule,
+  matchSequence,
+} from '../chart/combinators';
 import type { Rule } from '../chart/rule';
 import { concatAll, type Color, type Constraint } from '../constraint';
 import { COSTS } from '../costs';
@@ -9,15 +16,23 @@ import { color } from './puzzles';
 import { listSubject, sameLetterSubject, subject } from './subjects';
 
 const possession = oneOf('with', 'have', 'contain');
-const predicateColor = map(sequence(optional('be'), { color }), (match) => match.color);
+const predicateColor = mapRule(
+  matchSequence(matchOptional('be'), { color }),
+  (match) => match.color,
+);
 
 /** The words before a placement. The value tells whether they assert or deny the letters. */
-const introduction = optional(
-  map(possession, () => 'present' as const),
-  map(
+const introduction = matchOptional(
+  mapRule(possession, () => 'present' as const),
+  mapRule(
     oneOf(
       'without',
-      sequence(optional(possession), oneOf('not', 'nor'), optional(possession), optional('of')),
+      matchSequence(
+        matchOptional(possession),
+        oneOf('not', 'nor'),
+        matchOptional(possession),
+        matchOptional('of'),
+      ),
     ),
     () => 'absent' as const,
   ),
@@ -37,19 +52,19 @@ function placeColored(
     : placeSubject(placedSubject, target, isNegated);
 }
 
-const locationThenSubject = sequence(
+const locationThenSubject = matchSequence(
   { introduction },
   { target: locationList },
-  optional('be'),
+  matchOptional('be'),
   { isNegated: negation },
-  optional('be', 'with', 'at', 'of'),
-  { leadingColor: optional(color) },
+  matchOptional('be', 'with', 'at', 'of'),
+  { leadingColor: matchOptional(color) },
   { subject },
-  { trailingColor: optional(predicateColor) },
+  { trailingColor: matchOptional(predicateColor) },
 );
 
 /** "starts with st", "the second letter is not a vowel". */
-const locationFirst = map(locationThenSubject, (match) =>
+const locationFirst = mapRule(locationThenSubject, (match) =>
   placeColored(
     match.subject,
     match.target,
@@ -59,8 +74,8 @@ const locationFirst = map(locationThenSubject, (match) =>
 );
 
 /** "does not start with a or end with e". */
-const negatedPair = map(
-  sequence({ first: locationThenSubject }, 'or', { second: locationThenSubject }),
+const negatedPair = mapRule(
+  matchSequence({ first: locationThenSubject }, 'or', { second: locationThenSubject }),
   ({ first, second }) =>
     first.isNegated || first.introduction === 'absent'
       ? concatAll([first, second].map((match) => placeSubject(match.subject, match.target, true)))
@@ -68,14 +83,14 @@ const negatedPair = map(
 );
 
 /** "ends in g but not ing": the exception extends the affix, so it shares the location. */
-const affixWithException = map(
-  sequence(
+const affixWithException = mapRule(
+  matchSequence(
     { target: locationList },
-    optional('with', 'at'),
+    matchOptional('with', 'at'),
     { affix: letterList },
-    optional('comma'),
-    oneOf('except', sequence(optional('but', 'and'), 'not')),
-    optional('with', 'at'),
+    matchOptional('comma'),
+    oneOf('except', matchSequence(matchOptional('but', 'and'), 'not')),
+    matchOptional('with', 'at'),
     { exception: letterList },
   ),
   ({ target, affix, exception }) =>
@@ -87,23 +102,23 @@ const affixWithException = map(
       : null,
 );
 
-const trailingTarget = penalize(locationList, ({ isVerb }) => (isVerb ? COSTS.uncommonForm : 0));
+const trailingTarget = addPenalty(locationList, ({ isVerb }) => (isVerb ? COSTS.uncommonForm : 0));
 
-const subjectThenLocation = sequence(
+const subjectThenLocation = matchSequence(
   { introduction },
-  { preposition: optional(sequence('verbFinalOrder', 'at')) },
-  { leadingColor: optional(color) },
+  { preposition: matchOptional(matchSequence('verbFinalOrder', 'at')) },
+  { leadingColor: matchOptional(color) },
   { subject },
-  { middleColor: optional(predicateColor) },
-  optional('be'),
+  { middleColor: matchOptional(predicateColor) },
+  matchOptional('be'),
   { isNegated: negation },
-  optional('be'),
+  matchOptional('be'),
   { target: trailingTarget },
-  { trailingColor: optional(penalize(predicateColor, COSTS.ambiguousLetter)) },
+  { trailingColor: matchOptional(addPenalty(predicateColor, COSTS.ambiguousLetter)) },
 );
 
 /** Without a preposition, the word before the verb of "animals starting with z" is no prefix. */
-const plausibleSubjectThenLocation = penalize(subjectThenLocation, (match) => {
+const plausibleSubjectThenLocation = addPenalty(subjectThenLocation, (match) => {
   const isBareSequence =
     !match.introduction &&
     !match.preposition &&
@@ -116,7 +131,7 @@ const plausibleSubjectThenLocation = penalize(subjectThenLocation, (match) => {
 });
 
 /** "with a in the middle", "die nicht mit S anfangen", "yellow r in position 3". */
-const subjectFirst = map(plausibleSubjectThenLocation, (match) =>
+const subjectFirst = mapRule(plausibleSubjectThenLocation, (match) =>
   match.isNegated && match.introduction === 'present' && !match.target.isVerb
     ? placeElsewhere(match.subject, match.target)
     : placeColored(
@@ -128,23 +143,23 @@ const subjectFirst = map(plausibleSubjectThenLocation, (match) =>
 );
 
 const excludedTarget = oneOf(
-  sequence(oneOf('not', 'nor'), optional('nor'), { target: trailingTarget }),
-  penalize(sequence({ target: trailingTarget }, 'not'), COSTS.uncommonForm),
+  matchSequence(oneOf('not', 'nor'), matchOptional('nor'), { target: trailingTarget }),
+  addPenalty(matchSequence({ target: trailingTarget }, 'not'), COSTS.uncommonForm),
 );
 
 /** "with e but not at the end", "r is in the word, not first and not third". */
-const presentElsewhere = map(
-  sequence(
-    optional(possession, 'possess'),
+const presentElsewhere = mapRule(
+  matchSequence(
+    matchOptional(possession, 'possess'),
     { subject: listSubject },
-    optional('contain', 'have', 'required', 'anywhere', 'yellow'),
+    matchOptional('contain', 'have', 'required', 'anywhere', 'yellow'),
     {
-      exclusions: repeat(
-        sequence(
-          optional('comma'),
-          optional('but', 'and'),
+      exclusions: repeatRule(
+        matchSequence(
+          matchOptional('comma'),
+          matchOptional('but', 'and'),
           { exclusion: excludedTarget },
-          optional(sequence(optional('with', 'at'), 'pronoun')),
+          matchOptional(matchSequence(matchOptional('with', 'at'), 'pronoun')),
         ),
       ),
     },
@@ -156,16 +171,16 @@ const presentElsewhere = map(
 );
 
 /** "the first letter is the same as the last". */
-const equalLocations = map(
-  sequence(
+const equalLocations = mapRule(
+  matchSequence(
     { first: locationList },
-    optional('be'),
+    matchOptional('be'),
     { isNegated: negation },
-    optional('with', 'at'),
+    matchOptional('with', 'at'),
     { subject: sameLetterSubject },
-    optional('with'),
+    matchOptional('with'),
     { second: locationList },
-    optional('with'),
+    matchOptional('with'),
   ),
   ({ first, second, isNegated, subject: sameLetter }) =>
     placeSubject(
@@ -176,11 +191,11 @@ const equalLocations = map(
 );
 
 /** "pre-", "-tion". */
-const hyphenatedAffix = map(
-  sequence(optional('with', 'at'), {
+const hyphenatedAffix = mapRule(
+  matchSequence(matchOptional('with', 'at'), {
     filter: oneOf(
-      map('prefix', (prefix): Constraint => ({ type: 'startsWith', alternatives: [prefix] })),
-      map('suffix', (suffix): Constraint => ({ type: 'endsWith', alternatives: [suffix] })),
+      mapRule('prefix', (prefix): Constraint => ({ type: 'startsWith', alternatives: [prefix] })),
+      mapRule('suffix', (suffix): Constraint => ({ type: 'endsWith', alternatives: [suffix] })),
     ),
   }),
   ({ filter }) => [filter],

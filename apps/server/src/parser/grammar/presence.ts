@@ -1,4 +1,11 @@
-import { map, oneOf, optional, penalize, repeat, sequence } from '../chart/combinators';
+import {
+  mapRule,
+  oneOf,
+  matchOptional,
+  addPenalty,
+  repeatRule,
+  matchSequence,
+} from '../chart/combinators';
 import type { Rule } from '../chart/rule';
 import { concatAll, type Constraint } from '../constraint';
 import { COSTS } from '../costs';
@@ -12,74 +19,82 @@ const standaloneFeature = oneOf(countFeature, shapeFeature, qualifiedLetterFeatu
 const feature = oneOf(standaloneFeature, classFeature, listFeature);
 
 const verb = oneOf('contain', 'have', 'use');
-const finalVerb = sequence('verbFinalOrder', verb);
+const finalVerb = matchSequence('verbFinalOrder', verb);
 const possession = oneOf('with', verb);
-const denial = oneOf('not', penalize('nor', COSTS.ambiguousLetter));
+const denial = oneOf('not', addPenalty('nor', COSTS.ambiguousLetter));
 
 /** "with q", "of 5 letters", "containing a double letter". */
-const present = map(
+const present = mapRule(
   oneOf(
-    sequence(possession, { feature }, optional(penalize('anywhere', COSTS.punctuation))),
-    sequence(optional('of', 'at', 'from'), { feature: standaloneFeature }),
-    sequence(optional('letter', 'letters'), 'required', { feature }),
+    matchSequence(
+      possession,
+      { feature },
+      matchOptional(addPenalty('anywhere', COSTS.punctuation)),
+    ),
+    matchSequence(matchOptional('of', 'at', 'from'), { feature: standaloneFeature }),
+    matchSequence(matchOptional('letter', 'letters'), 'required', { feature }),
   ),
   (match) => match.feature.present,
 );
 
 /** "without e", "does not contain a or b", "no vowels or y". */
-const absent = map(
-  sequence(
+const absent = mapRule(
+  matchSequence(
     oneOf(
-      sequence(
-        optional('letter', 'letters'),
+      matchSequence(
+        matchOptional('letter', 'letters'),
         oneOf('without', 'except'),
-        optional('contain', 'use'),
-        optional(denial),
+        matchOptional('contain', 'use'),
+        matchOptional(denial),
       ),
-      sequence(optional(possession), denial),
-      sequence(denial, possession, optional(denial)),
+      matchSequence(matchOptional(possession), denial),
+      matchSequence(denial, possession, matchOptional(denial)),
     ),
-    optional('of'),
+    matchOptional('of'),
     { feature },
-    { rest: optional(repeat(penalize(sequence('or', { feature }), COSTS.rareForm))) },
-    optional(penalize(oneOf(finalVerb, 'anywhere'), COSTS.punctuation)),
+    {
+      rest: matchOptional(repeatRule(addPenalty(matchSequence('or', { feature }), COSTS.rareForm))),
+    },
+    matchOptional(addPenalty(oneOf(finalVerb, 'anywhere'), COSTS.punctuation)),
   ),
   (match) => concatAll([match, ...(match.rest ?? [])].map((item) => item.feature.absent)),
 );
 
 /** "die ein Q enthalten", "a and b are not in the word", "x somewhere". */
-const verbFinal = map(
-  sequence(
+const verbFinal = mapRule(
+  matchSequence(
     { feature },
-    optional('be'),
+    matchOptional('be'),
     { isNegated: negation },
-    oneOf(finalVerb, sequence('be', 'use'), 'required', 'anywhere'),
+    oneOf(finalVerb, matchSequence('be', 'use'), 'required', 'anywhere'),
   ),
   (match) => (match.isNegated ? match.feature.absent : match.feature.present),
 );
 
 /** "a and b are excluded", "enthält das E nicht". */
-const trailingDenial = map(
+const trailingDenial = mapRule(
   oneOf(
-    sequence({ feature: listFeature }, optional('be'), 'excluded'),
-    penalize(sequence(verb, { feature }, 'not'), COSTS.rareForm),
-    sequence(optional('letter', 'letters'), 'excluded', { feature: listFeature }),
+    matchSequence({ feature: listFeature }, matchOptional('be'), 'excluded'),
+    addPenalty(matchSequence(verb, { feature }, 'not'), COSTS.rareForm),
+    matchSequence(matchOptional('letter', 'letters'), 'excluded', { feature: listFeature }),
   ),
   (match) => match.feature.absent,
 );
 
 /** "no other vowels". */
-const noOtherClassMembers = map(
-  sequence(optional(possession), oneOf('not', 'without'), 'remainder', { letters: classNoun }),
+const noOtherClassMembers = mapRule(
+  matchSequence(matchOptional(possession), oneOf('not', 'without'), 'remainder', {
+    letters: classNoun,
+  }),
   ({ letters }): Constraint[] => [{ type: 'excludesUnconfirmed', letters }],
 );
 
 /** The "only" of "only words with q" restricts nothing further. */
-const onlyWords = map(sequence('only', 'word'), (): Constraint[] => []);
+const onlyWords = mapRule(matchSequence('only', 'word'), (): Constraint[] => []);
 
 /** "4 letters or 6 letters". `mergeFilters` unites disjoint lengths. */
-const lengthChoice = map(
-  sequence({ first: present }, 'or', { second: present }),
+const lengthChoice = mapRule(
+  matchSequence({ first: present }, 'or', { second: present }),
   ({ first, second }) =>
     [...first, ...second].every(({ type }) => type === 'length') ? [...first, ...second] : null,
 );
@@ -88,7 +103,7 @@ const lengthChoice = map(
 export const presenceClause: Rule<Constraint[]> = oneOf(
   present,
   absent,
-  penalize(verbFinal, COSTS.ambiguousLetter),
+  addPenalty(verbFinal, COSTS.ambiguousLetter),
   trailingDenial,
   noOtherClassMembers,
   onlyWords,

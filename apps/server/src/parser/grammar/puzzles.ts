@@ -1,4 +1,4 @@
-import { map, oneOf, optional, penalize, sequence } from '../chart/combinators';
+import { mapRule, oneOf, matchOptional, addPenalty, matchSequence } from '../chart/combinators';
 import type { Rule } from '../chart/rule';
 import type { Color, Constraint, Mode } from '../constraint';
 import { COSTS } from '../costs';
@@ -17,18 +17,24 @@ const KEYWORD_MODES = [
 /** The feedback color of a daily puzzle: "green", "a yellow". */
 export const color: Rule<Color> = oneOf(
   ...(['green', 'yellow', 'gray'] as const).map((name) =>
-    map(sequence(optional('article'), name), () => name),
+    mapRule(matchSequence(matchOptional('article'), name), () => name),
   ),
 );
 
 /** "yellow r", "t and s are gray". */
-const feedback = map(
-  sequence(optional('with', 'have', 'possess'), {
+const feedback = mapRule(
+  matchSequence(matchOptional('with', 'have', 'possess'), {
     clue: oneOf(
-      sequence(optional(letterNoun), { color }, optional(letterNoun), optional('be'), {
-        list: letterList,
-      }),
-      sequence({ list: letterList }, optional('be'), optional('all'), { color }),
+      matchSequence(
+        matchOptional(letterNoun),
+        { color },
+        matchOptional(letterNoun),
+        matchOptional('be'),
+        {
+          list: letterList,
+        },
+      ),
+      matchSequence({ list: letterList }, matchOptional('be'), matchOptional('all'), { color }),
     ),
   }),
   ({ clue }): Constraint[] => [
@@ -37,21 +43,23 @@ const feedback = map(
 );
 
 /** "the rest is gray" repeats what a guess implies. */
-const remainingFeedback = map(
-  sequence('remainder', optional(letterNoun), 'gray'),
+const remainingFeedback = mapRule(
+  matchSequence('remainder', matchOptional(letterNoun), 'gray'),
   (): Constraint[] => [],
 );
 
 /** "I guessed crane". */
-const guess = map(sequence('guess', { word: 'joinedLetters' }), ({ word }): Constraint[] => [
-  { type: 'guess', word },
-]);
+const guess = mapRule(
+  matchSequence('guess', { word: 'joinedLetters' }),
+  ({ word }): Constraint[] => [{ type: 'guess', word }],
+);
 
 const modeKeyword = oneOf(
   ...KEYWORD_MODES.map((mode) =>
-    map(sequence(optional('with'), optional(letterNoun), mode), (): Constraint[] => [
-      { type: 'mode', mode },
-    ]),
+    mapRule(
+      matchSequence(matchOptional('with'), matchOptional(letterNoun), mode),
+      (): Constraint[] => [{ type: 'mode', mode }],
+    ),
   ),
 );
 
@@ -60,5 +68,5 @@ export const puzzleClause: Rule<Constraint[]> = oneOf(
   feedback,
   remainingFeedback,
   guess,
-  penalize(modeKeyword, COSTS.punctuation),
+  addPenalty(modeKeyword, COSTS.punctuation),
 );

@@ -1,5 +1,12 @@
 import { MAX_WORD_LENGTH } from '@word-finder/engine/rules';
-import { map, oneOf, optional, penalize, repeat, sequence } from '../chart/combinators';
+import {
+  mapRule,
+  oneOf,
+  matchOptional,
+  addPenalty,
+  repeatRule,
+  matchSequence,
+} from '../chart/combinators';
 import type { Rule } from '../chart/rule';
 import { COSTS } from '../costs';
 import { letterNoun, listSeparator } from './letters';
@@ -21,54 +28,63 @@ export function createBareQuantity(value: number): Quantity {
   return { ...createQuantity((count) => count === value), isBare: true };
 }
 
-export const cardinal = map('number', Number);
+export const cardinal = mapRule('number', Number);
 
 const bound: Rule<Quantity> = oneOf(
-  map(sequence('atLeast', { limit: cardinal }), ({ limit }) =>
+  mapRule(matchSequence('atLeast', { limit: cardinal }), ({ limit }) =>
     createQuantity((count) => count >= limit),
   ),
-  map(sequence(oneOf('atMost', sequence('not', 'moreThan')), { limit: cardinal }), ({ limit }) =>
-    createQuantity((count) => count <= limit),
+  mapRule(
+    matchSequence(oneOf('atMost', matchSequence('not', 'moreThan')), { limit: cardinal }),
+    ({ limit }) => createQuantity((count) => count <= limit),
   ),
-  map(sequence('moreThan', { limit: cardinal }), ({ limit }) =>
+  mapRule(matchSequence('moreThan', { limit: cardinal }), ({ limit }) =>
     createQuantity((count) => count > limit),
   ),
-  map(sequence('lessThan', { limit: cardinal }), ({ limit }) =>
+  mapRule(matchSequence('lessThan', { limit: cardinal }), ({ limit }) =>
     createQuantity((count) => count < limit),
   ),
 );
 
-const boundPair = map(
-  sequence({ first: bound }, optional('and', 'but', 'comma'), { second: bound }),
+const boundPair = mapRule(
+  matchSequence({ first: bound }, matchOptional('and', 'but', 'comma'), { second: bound }),
   ({ first, second }) =>
     createQuantity((count) => first.counts.includes(count) && second.counts.includes(count)),
 );
 
-const range = map(
+const range = mapRule(
   oneOf(
-    sequence(optional('from'), { min: cardinal }, optional(letterNoun), 'to', { max: cardinal }),
-    sequence('between', { min: cardinal }, optional(letterNoun), oneOf('and', 'to'), {
+    matchSequence(matchOptional('from'), { min: cardinal }, matchOptional(letterNoun), 'to', {
+      max: cardinal,
+    }),
+    matchSequence('between', { min: cardinal }, matchOptional(letterNoun), oneOf('and', 'to'), {
       max: cardinal,
     }),
   ),
   ({ min, max }) => createQuantity((count) => count >= min && count <= max),
 );
 
-const exactCount = map(
+const exactCount = mapRule(
   oneOf(
-    sequence(oneOf('exactly', 'only'), { value: cardinal }),
-    sequence({ value: cardinal }, 'only'),
-    penalize(sequence({ value: map('article', () => 1) }, 'only'), COSTS.ambiguousLetter),
-    penalize(
-      sequence(oneOf('exactly', 'only'), { value: map('article', () => 1) }),
+    matchSequence(oneOf('exactly', 'only'), { value: cardinal }),
+    matchSequence({ value: cardinal }, 'only'),
+    addPenalty(
+      matchSequence({ value: mapRule('article', () => 1) }, 'only'),
+      COSTS.ambiguousLetter,
+    ),
+    addPenalty(
+      matchSequence(oneOf('exactly', 'only'), { value: mapRule('article', () => 1) }),
       COSTS.bareLetters,
     ),
   ),
   ({ value }) => createQuantity((count) => count === value),
 );
 
-const enumeration = map(
-  sequence({ first: cardinal }, { rest: repeat(sequence(optional(listSeparator), { cardinal })) }),
+const enumeration = mapRule(
+  matchSequence(
+    { first: cardinal },
+    { rest: repeatRule(matchSequence(matchOptional(listSeparator), { cardinal })) },
+  ),
   ({ first, rest }) =>
     createQuantity((count) => count === first || rest.some((item) => item.cardinal === count)),
 );
@@ -86,27 +102,31 @@ function extendDownward({ counts }: Quantity): Quantity {
 
 /** A qualifier after the number or its unit. The value applies it. */
 const trailingQualifier: Rule<(quantity: Quantity) => Quantity> = oneOf(
-  map(oneOf('orMore', penalize('atLeast', COSTS.uncommonForm)), () => extendUpward),
-  map(oneOf('orLess', penalize('atMost', COSTS.uncommonForm)), () => extendDownward),
-  map(penalize(oneOf('exactly', 'only'), COSTS.ambiguousLetter), () => ({ counts }: Quantity) => ({
-    counts,
-    isBare: false,
-  })),
+  mapRule(oneOf('orMore', addPenalty('atLeast', COSTS.uncommonForm)), () => extendUpward),
+  mapRule(oneOf('orLess', addPenalty('atMost', COSTS.uncommonForm)), () => extendDownward),
+  mapRule(
+    addPenalty(oneOf('exactly', 'only'), COSTS.ambiguousLetter),
+    () =>
+      ({ counts }: Quantity) => ({
+        counts,
+        isBare: false,
+      }),
+  ),
 );
 
 /** "5", "exactly two", "4 to 6", "at least 10", "2, 3 or 4", "4 or more". */
-export const quantity: Rule<Quantity> = map(
-  sequence(
-    { base: oneOf(map(cardinal, createBareQuantity), comparison, exactCount, enumeration) },
-    { qualify: optional(trailingQualifier) },
+export const quantity: Rule<Quantity> = mapRule(
+  matchSequence(
+    { base: oneOf(mapRule(cardinal, createBareQuantity), comparison, exactCount, enumeration) },
+    { qualify: matchOptional(trailingQualifier) },
   ),
   ({ base, qualify }) => qualify?.(base) ?? base,
 );
 
 /** Matches a quantity of `unit`, whose qualifier may follow the unit: "4 letters or less". */
-export function quantify<Unit>(unit: Rule<Unit>): Rule<Quantity & { unit: Unit }> {
-  return map(
-    sequence({ quantity }, { unit }, { qualify: optional(trailingQualifier) }),
+export function quantifyUnit<Unit>(unit: Rule<Unit>): Rule<Quantity & { unit: Unit }> {
+  return mapRule(
+    matchSequence({ quantity }, { unit }, { qualify: matchOptional(trailingQualifier) }),
     (match) => {
       const { counts, isBare } = match.qualify?.(match.quantity) ?? match.quantity;
       return counts.length > 0 ? { counts, isBare, unit: match.unit as Unit } : null;

@@ -1,5 +1,5 @@
 import { BLANK } from '@word-finder/engine/rules';
-import { map, oneOf, optional, penalize, sequence } from '../chart/combinators';
+import { mapRule, oneOf, matchOptional, addPenalty, matchSequence } from '../chart/combinators';
 import type { Rule } from '../chart/rule';
 import { concatAll, type Constraint } from '../constraint';
 import { COSTS } from '../costs';
@@ -24,48 +24,50 @@ function createCandidate(list: LetterList, minRackSize: number, blanks = ''): Co
 }
 
 /** "my tiles are d o g s", "with the rack aeinst?". */
-const namedRack = map(
-  sequence(
-    optional('with', 'use', 'from', 'possess'),
+const namedRack = mapRule(
+  matchSequence(
+    matchOptional('with', 'use', 'from', 'possess'),
     'rack',
-    optional('be', 'have', 'contain', 'of'),
+    matchOptional('be', 'have', 'contain', 'of'),
     { list: tileList },
-    { blanks: optional('trailingBlank') },
+    { blanks: matchOptional('trailingBlank') },
   ),
   ({ list, blanks }) => createCandidate(list, MIN_RACK_SIZES.rack, blanks),
 );
 
 /** "from the letters in birthday", "a e r s t on my rack". */
-const sourceRack = map(
+const sourceRack = mapRule(
   oneOf(
-    sequence('from', { list: anyTileList }),
-    sequence(optional('possess', 'with'), { list: tileList }, 'at', 'rack'),
+    matchSequence('from', { list: anyTileList }),
+    matchSequence(matchOptional('possess', 'with'), { list: tileList }, 'at', 'rack'),
   ),
   ({ list }) => createCandidate(list, MIN_RACK_SIZES.rack),
 );
 
 /** "I have q u t e", "using a, e, r and t". */
-const usedRack = map(sequence(oneOf('possess', 'use'), { list: anyTileList }), ({ list }) =>
-  createCandidate(list, MIN_RACK_SIZES.use),
+const usedRack = mapRule(
+  matchSequence(oneOf('possess', 'use'), { list: anyTileList }),
+  ({ list }) => createCandidate(list, MIN_RACK_SIZES.use),
 );
 
 /** "with the letters aelprst", "letters: a e r s t". */
-const nounRack = map(sequence(optional('with', 'have'), { list: namedTileList }), ({ list }) =>
-  createCandidate(list, MIN_RACK_SIZES.withLettersNoun),
+const nounRack = mapRule(
+  matchSequence(matchOptional('with', 'have'), { list: namedTileList }),
+  ({ list }) => createCandidate(list, MIN_RACK_SIZES.withLettersNoun),
 );
 
 /** "with q", "with r e t a i n s", or only the letters. */
-const implicitRack = map(
+const implicitRack = mapRule(
   oneOf(
-    sequence('with', { list: letterList }),
-    sequence('with', {
-      list: penalize(irregularTileList, ({ groups }) =>
+    matchSequence('with', { list: letterList }),
+    matchSequence('with', {
+      list: addPenalty(irregularTileList, ({ groups }) =>
         isRackLike(groups.join('')) ? COSTS.ambiguousLetter : COSTS.lastResort,
       ),
     }),
-    penalize(sequence({ list: irregularTileList }), COSTS.lastResort),
-    penalize(
-      sequence({ list: map(letterList, (list) => (list.hasSequence ? null : list)) }),
+    addPenalty(matchSequence({ list: irregularTileList }), COSTS.lastResort),
+    addPenalty(
+      matchSequence({ list: mapRule(letterList, (list) => (list.hasSequence ? null : list)) }),
       COSTS.bareLetters,
     ),
   ),
@@ -74,11 +76,11 @@ const implicitRack = map(
 );
 
 /** "make with qu?te", "aelprst, what can I make". */
-const madeRack = map(
+const madeRack = mapRule(
   oneOf(
-    sequence('make', optional('word'), oneOf('with', 'of'), { list: anyTileList }),
-    penalize(
-      sequence({ list: tileList }, optional('comma', 'sentenceEnd'), 'question', 'make'),
+    matchSequence('make', matchOptional('word'), oneOf('with', 'of'), { list: anyTileList }),
+    addPenalty(
+      matchSequence({ list: tileList }, matchOptional('comma', 'sentenceEnd'), 'question', 'make'),
       COSTS.bareLetters,
     ),
   ),
@@ -89,10 +91,10 @@ const madeRack = map(
 );
 
 /** "anagrams of listen", "nelsit unscrambled". */
-const anagram = map(
+const anagram = mapRule(
   oneOf(
-    sequence('anagram', optional('of', 'from', 'with', 'at'), { list: anyTileList }),
-    penalize(sequence({ list: tileList }, 'anagram'), COSTS.uncommonForm),
+    matchSequence('anagram', matchOptional('of', 'from', 'with', 'at'), { list: anyTileList }),
+    addPenalty(matchSequence({ list: tileList }, 'anagram'), COSTS.uncommonForm),
   ),
   ({ list }): Constraint[] | null => {
     const candidate = createCandidate(list, MIN_RACK_SIZES.rack);
@@ -101,22 +103,22 @@ const anagram = map(
 );
 
 /** "using all the letters", "with all 7 tiles", "using all of a e r s t". */
-const allTiles = map(
+const allTiles = mapRule(
   oneOf(
-    sequence(
-      optional('with', 'use', 'from'),
+    matchSequence(
+      matchOptional('with', 'use', 'from'),
       'all',
-      optional('article'),
-      { count: optional(cardinal) },
+      matchOptional('article'),
+      { count: matchOptional(cardinal) },
       tileNoun,
-      { list: optional(tileList) },
+      { list: matchOptional(tileList) },
     ),
-    sequence(
+    matchSequence(
       'use',
-      optional('pronoun'),
+      matchOptional('pronoun'),
       'all',
-      { count: optional(cardinal) },
-      { list: optional(tileList) },
+      { count: matchOptional(cardinal) },
+      { list: matchOptional(tileList) },
     ),
   ),
   ({ count, list }) =>
@@ -127,25 +129,25 @@ const allTiles = map(
 );
 
 /** "and two blanks". */
-const blankCount = map(
-  sequence(
-    optional('with', 'use', 'possess'),
+const blankCount = mapRule(
+  matchSequence(
+    matchOptional('with', 'use', 'possess'),
     {
-      count: optional(
+      count: matchOptional(
         cardinal,
-        map('article', () => 1),
+        mapRule('article', () => 1),
       ),
     },
-    optional(letterNoun, 'rack'),
+    matchOptional(letterNoun, 'rack'),
     'blank',
-    optional('rack'),
+    matchOptional('rack'),
   ),
   ({ count = 1 }): Constraint[] => [{ type: 'blanks', count }],
 );
 
 /** "through an e on the board". */
-const boardLetters = map(
-  sequence(optional('with', 'use'), { list: letterList }, 'board'),
+const boardLetters = mapRule(
+  matchSequence(matchOptional('with', 'use'), { list: letterList }, 'board'),
   ({ list }): Constraint[] | null =>
     list.groups.length === 1 ? [{ type: 'boardLetters', letters: list.groups[0] }] : null,
 );
@@ -161,5 +163,5 @@ export const rackClause: Rule<Constraint[]> = oneOf(
   implicitRack,
   madeRack,
   boardLetters,
-  penalize(blankCount, COSTS.blankCount),
+  addPenalty(blankCount, COSTS.blankCount),
 );

@@ -1,4 +1,4 @@
-import { oneOf, optional, penalize, sequence } from '../chart/combinators';
+import { oneOf, matchOptional, addPenalty, matchSequence } from '../chart/combinators';
 import type { Match } from '../chart/match';
 import { MemoizedChart } from '../chart/memoizedChart';
 import type { Chart } from '../chart/rule';
@@ -48,13 +48,17 @@ const SEPARATOR_COSTS: Partial<Record<Terminal, number>> = {
 /** No clause starts at an index that costs this much more to reach than a later one. */
 const MAX_COST_DEFICIT = 2 * COSTS.filler;
 
-const clause = penalize(
+const clause = addPenalty(
   oneOf(placementClause, patternClause, rackClause, presenceClause, puzzleClause),
   COSTS.clause,
 );
 
 /** Consumes the object of "rhymes with", so that it is not read as required letters. */
-const unsupportedClause = sequence('unsupported', optional('with'), optional('joinedLetters'));
+const unsupportedClause = matchSequence(
+  'unsupported',
+  matchOptional('with'),
+  matchOptional('joinedLetters'),
+);
 
 function getSeparatorCost(lattice: Lattice, start: number, reading: Reading): number | null {
   const canSeparate = reading.cost === 0 && !introducesAffix(lattice, start);

@@ -1,5 +1,5 @@
 import type { WordShape } from '@word-finder/engine/search';
-import { map, oneOf, optional, penalize, sequence } from '../chart/combinators';
+import { mapRule, oneOf, matchOptional, addPenalty, matchSequence } from '../chart/combinators';
 import type { Rule } from '../chart/rule';
 import { concatAll } from '../constraint';
 import { COSTS } from '../costs';
@@ -17,44 +17,47 @@ function createShapeFeature(shape: WordShape): Feature {
 
 const REPEATED_LETTER = createShapeFeature('repeatedLetter');
 
-const two = map(cardinal, (count) => count === 2 || null);
-const twice = oneOf('twice', sequence(two, 'times'), sequence('moreThan', 'once'));
-const sameLetter = oneOf(sequence('same', letterNoun), sequence(letterNoun, 'same'));
+const two = mapRule(cardinal, (count) => count === 2 || null);
+const twice = oneOf('twice', matchSequence(two, 'times'), matchSequence('moreThan', 'once'));
+const sameLetter = oneOf(matchSequence('same', letterNoun), matchSequence(letterNoun, 'same'));
 
 /** "two identical letters", "the same letter twice". */
 export const equalLetterPair = oneOf(
-  sequence(oneOf(two, twice), sameLetter),
-  sequence(sameLetter, twice),
+  matchSequence(oneOf(two, twice), sameLetter),
+  matchSequence(sameLetter, twice),
 );
 
 /** "double letters", "lettres doubles", "doppie". */
 export const doubleLetterNoun = oneOf(
-  sequence('double', letterNoun),
-  sequence(letterNoun, 'double'),
-  penalize('double', COSTS.rareForm),
+  matchSequence('double', letterNoun),
+  matchSequence(letterNoun, 'double'),
+  addPenalty('double', COSTS.rareForm),
 );
 
 const repeatedLetterNoun = oneOf(
   equalLetterPair,
-  sequence('repeated', optional('not'), letterNoun),
-  sequence(letterNoun, optional('use'), oneOf('repeated', twice)),
-  penalize(oneOf('repeated', sameLetter), COSTS.rareForm),
+  matchSequence('repeated', matchOptional('not'), letterNoun),
+  matchSequence(letterNoun, matchOptional('use'), oneOf('repeated', twice)),
+  addPenalty(oneOf('repeated', sameLetter), COSTS.rareForm),
 );
 
-const doubleLetter = map(
+const doubleLetter = mapRule(
   oneOf(
-    sequence(doubleLetterNoun, optional('adjacent')),
-    sequence(repeatedLetterNoun, 'adjacent'),
-    sequence(optional(two), 'adjacent', oneOf(repeatedLetterNoun, doubleLetterNoun)),
-    sequence(optional(two), 'same', 'adjacent', letterNoun),
-    sequence(optional(two), letterNoun, 'adjacent', 'same'),
+    matchSequence(doubleLetterNoun, matchOptional('adjacent')),
+    matchSequence(repeatedLetterNoun, 'adjacent'),
+    matchSequence(matchOptional(two), 'adjacent', oneOf(repeatedLetterNoun, doubleLetterNoun)),
+    matchSequence(matchOptional(two), 'same', 'adjacent', letterNoun),
+    matchSequence(matchOptional(two), letterNoun, 'adjacent', 'same'),
   ),
   () => createShapeFeature('doubleLetter'),
 );
 
 /** "no repeated vowels". */
-const repeatedClassMember = map(
-  oneOf(sequence('repeated', { letters: classNoun }), sequence({ letters: classNoun }, 'repeated')),
+const repeatedClassMember = mapRule(
+  oneOf(
+    matchSequence('repeated', { letters: classNoun }),
+    matchSequence({ letters: classNoun }, 'repeated'),
+  ),
   ({ letters }): Feature => ({
     present: null,
     absent: [...letters].map((letter) => ({
@@ -67,58 +70,64 @@ const repeatedClassMember = map(
 );
 
 /** "a double vowel". The value lists the pairs. */
-export const doubledClass: Rule<string[]> = map(
-  oneOf(sequence('double', { letters: classNoun }), sequence({ letters: classNoun }, 'double')),
+export const doubledClass: Rule<string[]> = mapRule(
+  oneOf(
+    matchSequence('double', { letters: classNoun }),
+    matchSequence({ letters: classNoun }, 'double'),
+  ),
   ({ letters }) => [...letters].map((letter) => letter.repeat(2)),
 );
 
 const differentLetters = oneOf(
-  sequence('different', letterNoun),
-  sequence(letterNoun, optional('all'), 'different'),
+  matchSequence('different', letterNoun),
+  matchSequence(letterNoun, matchOptional('all'), 'different'),
 );
 
 /** "all different letters", "letters do not repeat". */
-const noRepeatedLetter = map(
+const noRepeatedLetter = mapRule(
   oneOf(
-    sequence(optional('all', 'only'), differentLetters),
-    sequence('all', 'different'),
-    sequence(letterNoun, 'not', 'repeated'),
-    sequence(
+    matchSequence(matchOptional('all', 'only'), differentLetters),
+    matchSequence('all', 'different'),
+    matchSequence(letterNoun, 'not', 'repeated'),
+    matchSequence(
       'all',
       letterNoun,
-      optional('use'),
-      optional('only', 'exactly'),
-      oneOf('once', sequence('number', optional('only'), 'times')),
+      matchOptional('use'),
+      matchOptional('only', 'exactly'),
+      oneOf('once', matchSequence('number', matchOptional('only'), 'times')),
     ),
   ),
   () => negateFeature(REPEATED_LETTER),
 );
 
 /** "5 different letters". */
-const distinctLetterCount = map(sequence({ quantity }, differentLetters), (match): Feature => ({
-  present: concatAll([requireLength(match.quantity.counts), REPEATED_LETTER.absent]),
-  absent: null,
-}));
+const distinctLetterCount = mapRule(
+  matchSequence({ quantity }, differentLetters),
+  (match): Feature => ({
+    present: concatAll([requireLength(match.quantity.counts), REPEATED_LETTER.absent]),
+    absent: null,
+  }),
+);
 
 /** A feature of how the letters of a word relate to each other. */
-export const shapeFeature: Rule<Feature> = map(
-  sequence(
-    optional(
+export const shapeFeature: Rule<Feature> = mapRule(
+  matchSequence(
+    matchOptional(
       'article',
-      sequence(
+      matchSequence(
         'atLeast',
-        map(cardinal, (count) => count === 1 || null),
+        mapRule(cardinal, (count) => count === 1 || null),
       ),
     ),
     {
       feature: oneOf(
         doubleLetter,
-        map(doubledClass, createSubstringFeature),
+        mapRule(doubledClass, createSubstringFeature),
         repeatedClassMember,
-        map(repeatedLetterNoun, () => REPEATED_LETTER),
+        mapRule(repeatedLetterNoun, () => REPEATED_LETTER),
         noRepeatedLetter,
         distinctLetterCount,
-        map('palindrome', () => createShapeFeature('palindrome')),
+        mapRule('palindrome', () => createShapeFeature('palindrome')),
       ),
     },
   ),

@@ -1,5 +1,5 @@
 import { MAX_WORD_LENGTH } from '@word-finder/engine/rules';
-import { map, oneOf, optional, penalize, sequence } from '../chart/combinators';
+import { mapRule, oneOf, matchOptional, addPenalty, matchSequence } from '../chart/combinators';
 import type { Rule } from '../chart/rule';
 import { removeLetters } from '../constraint';
 import { COSTS } from '../costs';
@@ -10,8 +10,8 @@ import { cardinal } from './quantities';
 import { doubledClass, doubleLetterNoun, equalLetterPair } from './shapeFeatures';
 
 /** In "with e and a in the middle", the location applies to the last member only. */
-export const listSubject = map(
-  penalize(letterList, ({ groups, connective }) => {
+export const listSubject = mapRule(
+  addPenalty(letterList, ({ groups, connective }) => {
     if (connective === 'and') {
       return COSTS.rareForm;
     }
@@ -20,17 +20,17 @@ export const listSubject = map(
   (list): Subject => ({ type: 'list', list }),
 );
 
-const classSubject = map(
-  sequence(
+const classSubject = mapRule(
+  matchSequence(
     {
-      count: optional(
+      count: matchOptional(
         cardinal,
-        map('article', () => 1),
+        mapRule('article', () => 1),
       ),
     },
     { letters: letterClass },
-    { exception: optional(sequence('except', { list: letterList })) },
-    optional('adjacent'),
+    { exception: matchOptional(matchSequence('except', { list: letterList })) },
+    matchOptional('adjacent'),
   ),
   ({ count = 1, letters, exception }): Subject | null => {
     const permittedLetters = removeLetters(letters, exception?.list.groups.join('') ?? '');
@@ -40,26 +40,26 @@ const classSubject = map(
 );
 
 /** "two e's". */
-const repeatedLetterSubject = map(
-  sequence({ count: cardinal }, { letter: oneOf('spelledLetters', 'pluralLetter') }),
+const repeatedLetterSubject = mapRule(
+  matchSequence({ count: cardinal }, { letter: oneOf('spelledLetters', 'pluralLetter') }),
   ({ count, letter }): Subject | null =>
     letter.length === 1 && count > 1 && count <= MAX_WORD_LENGTH
       ? { type: 'class', letters: letter, count }
       : null,
 );
 
-const doubleLetterSubject = map(
-  sequence(optional('article'), oneOf(doubleLetterNoun, equalLetterPair)),
+const doubleLetterSubject = mapRule(
+  matchSequence(matchOptional('article'), oneOf(doubleLetterNoun, equalLetterPair)),
   (): Subject => ({ type: 'doubleLetter' }),
 );
 
-export const sameLetterSubject = map(
-  sequence(optional('article'), 'same', optional(letterNoun)),
+export const sameLetterSubject = mapRule(
+  matchSequence(matchOptional('article'), 'same', matchOptional(letterNoun)),
   (): Subject => ({ type: 'sameLetter' }),
 );
 
-const doubledClassSubject = map(
-  sequence(optional('article'), { groups: doubledClass }),
+const doubledClassSubject = mapRule(
+  matchSequence(matchOptional('article'), { groups: doubledClass }),
   ({ groups }): Subject => ({
     type: 'list',
     list: { groups, connective: 'or', hasSequence: true, hasLettersNoun: false },
@@ -73,5 +73,8 @@ export const subject: Rule<Subject> = oneOf(
   doubleLetterSubject,
   sameLetterSubject,
   listSubject,
-  map(penalize(pattern, COSTS.lastResort), (text): Subject => ({ type: 'pattern', pattern: text })),
+  mapRule(addPenalty(pattern, COSTS.lastResort), (text): Subject => ({
+    type: 'pattern',
+    pattern: text,
+  })),
 );

@@ -1,5 +1,12 @@
 import { BLANK, RACK_SIZE } from '@word-finder/engine/rules';
-import { fold, map, oneOf, optional, penalize, sequence } from '../chart/combinators';
+import {
+  foldRule,
+  mapRule,
+  oneOf,
+  matchOptional,
+  addPenalty,
+  matchSequence,
+} from '../chart/combinators';
 import type { Rule } from '../chart/rule';
 import { MAX_BLANK_COUNT } from '../constraint';
 import { COSTS } from '../costs';
@@ -8,12 +15,12 @@ import { cardinal } from './quantities';
 
 const tile = oneOf(
   'singleLetter',
-  map('blank', () => BLANK),
+  mapRule('blank', () => BLANK),
 );
 
 /** "two e's", "2 blanks". */
-const countedTiles = map(
-  sequence({ count: cardinal }, { symbol: oneOf(tile, 'pluralLetter') }),
+const countedTiles = mapRule(
+  matchSequence({ count: cardinal }, { symbol: oneOf(tile, 'pluralLetter') }),
   ({ count, symbol }) => {
     const maxCount = symbol === BLANK ? MAX_BLANK_COUNT : RACK_SIZE;
     return count > 1 && count <= maxCount
@@ -22,31 +29,35 @@ const countedTiles = map(
   },
 );
 
-const uncountedTiles = map(oneOf(tile, 'typedRack', 'joinedLetters'), (tiles) => ({
+const uncountedTiles = mapRule(oneOf(tile, 'typedRack', 'joinedLetters'), (tiles) => ({
   tiles,
   isIrregular: tiles.includes(BLANK),
 }));
 
-const tileGroup = map(
+const tileGroup = mapRule(
   oneOf(
-    sequence({ group: oneOf(countedTiles, uncountedTiles) }),
-    penalize(
-      sequence(oneOf('comma', sequence(optional('comma'), 'and')), optional('article'), {
-        group: oneOf(countedTiles, uncountedTiles),
-      }),
+    matchSequence({ group: oneOf(countedTiles, uncountedTiles) }),
+    addPenalty(
+      matchSequence(
+        oneOf('comma', matchSequence(matchOptional('comma'), 'and')),
+        matchOptional('article'),
+        {
+          group: oneOf(countedTiles, uncountedTiles),
+        },
+      ),
       COSTS.tieBreaker,
     ),
   ),
   ({ group }) => group,
 );
 
-const tileGroups = fold(tileGroup, (head, tail) => ({
+const tileGroups = foldRule(tileGroup, (head, tail) => ({
   tiles: head.tiles + tail.tiles,
   isIrregular: head.isIrregular || tail.isIrregular,
 }));
 
 /** A list of tiles that has a blank or a count: "qu#te", "q u blank t e", "two e's and an r". */
-export const irregularTileList: Rule<LetterList> = map(tileGroups, ({ tiles, isIrregular }) =>
+export const irregularTileList: Rule<LetterList> = mapRule(tileGroups, ({ tiles, isIrregular }) =>
   isIrregular && /\p{L}/u.test(tiles)
     ? { groups: [tiles], connective: 'comma', hasSequence: false, hasLettersNoun: true }
     : null,
@@ -57,13 +68,13 @@ export const tileList = oneOf(letterList, irregularTileList);
 export const tileNoun = oneOf('letters', 'rack');
 
 /** "these 3 letters: a, b, c", "the letters in the word garden". Any other number is a length. */
-export const namedTileList: Rule<LetterList> = map(
-  sequence(
-    optional('article'),
-    { count: optional(cardinal) },
+export const namedTileList: Rule<LetterList> = mapRule(
+  matchSequence(
+    matchOptional('article'),
+    { count: matchOptional(cardinal) },
     tileNoun,
-    optional('at', 'of', 'from', 'be'),
-    optional(sequence(optional('article'), 'word')),
+    matchOptional('at', 'of', 'from', 'be'),
+    matchOptional(matchSequence(matchOptional('article'), 'word')),
     { list: tileList },
   ),
   ({ count, list }) => {
