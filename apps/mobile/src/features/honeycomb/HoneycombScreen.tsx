@@ -17,6 +17,7 @@ import { PinnedArea } from '../../ui/layout/PinnedArea';
 import { Screen } from '../../ui/layout/Screen';
 import { SearchResults } from '../../widgets/results/SearchResults';
 import { ToolIntro } from '../../widgets/results/ToolIntro';
+import { HintModeControl } from './HintModeControl';
 import { PuzzleInput } from './PuzzleInput';
 import { parsePuzzleLetters } from './puzzleLetters';
 import { PuzzleResults } from './PuzzleResults';

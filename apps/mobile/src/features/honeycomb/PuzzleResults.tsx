@@ -11,6 +11,7 @@ import { CardList } from '../../ui/lists/CardList';
 import { SPACING } from '../../ui/theme/tokens';
 import { NoResults } from '../../widgets/results/SearchResults';
 import { WordRow } from '../../widgets/results/WordRow';
+import { HintModeControl } from './HintModeControl';
 import { LengthGrid } from './LengthGrid';
 import { PuzzleTotals } from './PuzzleTotals';
 import { WordStarts } from './WordStarts';
