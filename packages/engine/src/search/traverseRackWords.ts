@@ -134,7 +134,8 @@ export function traverseRackWords(traversal: Traversal, { tiles, bingoBonus }: T
         tileCounts[symbol] = tileCount - 1;
         visitNode(child, symbol, state, word, childScore, rank + symbolRanks[symbol], childSymbols);
         tileCounts[symbol] = tileCount;
-      } else {
+      } else if (blankCount > 1 || childMasks[child] & (heldSymbols | WORD_END_BIT)) {
+        // The last blank is played only where a held tile or the end of a word can follow it.
         const blankRank = blankRanks[symbol];
         const positionMask = ((1 << symbolLengths[symbol]) - 1) << word.length;
         blankCount--;
