@@ -410,7 +410,8 @@ export const da: Translation = {
         'Filen er ikke UTF-8-tekst. Gem den som ren tekst med UTF-8-kodning, og vælg den igen.',
       fileTooLarge: 'Filen er over 40 MB. Vælg en mindre.',
       tooManyWords: 'Listen har over 1.000.000 ord. Vælg en kortere.',
-      noWords: 'Vi fandt ingen spilbare ord i filen. Tjek filen og sproget.',
+      noWords:
+        'Vi fandt ingen spilbare ord i filen. Tjek filen og sproget. Der skal stå ét ord på hver linje.',
       storage:
         'Kunne ikke læse filen eller gemme listen. Tjek, at telefonen har ledig plads, og prøv igen.',
     },

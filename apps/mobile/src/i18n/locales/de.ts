@@ -422,7 +422,8 @@ export const de: Translation = {
         'Diese Datei ist kein UTF-8-Text. Speichere sie als reinen Text in UTF-8 und wähle sie erneut.',
       fileTooLarge: 'Diese Datei ist größer als 40 MB. Wähle eine kleinere.',
       tooManyWords: 'Diese Liste hat über 1.000.000 Wörter. Wähle eine kürzere.',
-      noWords: 'Diese Datei enthält keine spielbaren Wörter. Prüfe die Datei und ihre Sprache.',
+      noWords:
+        'Diese Datei enthält keine spielbaren Wörter. Prüfe die Datei und ihre Sprache. In jeder Zeile muss ein Wort stehen.',
       storage:
         'Die Datei ließ sich nicht lesen oder die Liste nicht speichern. Prüfe den freien Speicherplatz und versuch es noch mal.',
     },

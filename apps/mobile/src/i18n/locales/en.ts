@@ -416,7 +416,8 @@ export const en = {
         'This file isn’t UTF-8 text. Save it as plain text with UTF-8 encoding and choose it again.',
       fileTooLarge: 'This file is over 40 MB. Choose a smaller one.',
       tooManyWords: 'This list has over 1,000,000 words. Choose a shorter one.',
-      noWords: 'We found no playable words in this file. Check the file and its language.',
+      noWords:
+        'We found no playable words in this file. Check the file and its language. It needs one word on each line.',
       storage:
         'Couldn’t read the file or save the list. Check that your phone has free space and try again.',
     },

@@ -423,7 +423,8 @@ export const es: Translation = {
         'Este archivo no es texto UTF-8. Guárdalo como texto sin formato con codificación UTF-8 y vuelve a elegirlo.',
       fileTooLarge: 'Este archivo supera los 40 MB. Elige uno más pequeño.',
       tooManyWords: 'Esta lista supera el millón de palabras. Elige una más corta.',
-      noWords: 'No encontramos palabras jugables en este archivo. Revisa el archivo y su idioma.',
+      noWords:
+        'No encontramos palabras jugables en este archivo. Revisa el archivo y su idioma. Debe tener una palabra por línea.',
       storage:
         'No se pudo leer el archivo o guardar la lista. Comprueba que haya espacio en el teléfono y vuelve a intentarlo.',
     },

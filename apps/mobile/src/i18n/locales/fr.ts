@@ -425,7 +425,8 @@ export const fr: Translation = {
         'Ce fichier n’est pas du texte UTF-8. Enregistrez-le en texte brut avec l’encodage UTF-8, puis choisissez-le à nouveau.',
       fileTooLarge: 'Ce fichier dépasse 40 Mo. Choisissez-en un plus petit.',
       tooManyWords: 'Cette liste dépasse un million de mots. Choisissez-en une plus courte.',
-      noWords: 'Ce fichier ne contient aucun mot jouable. Vérifiez le fichier et sa langue.',
+      noWords:
+        'Ce fichier ne contient aucun mot jouable. Vérifiez le fichier et sa langue. Il faut un mot par ligne.',
       storage:
         'Impossible de lire le fichier ou d’enregistrer la liste. Vérifiez l’espace libre du téléphone et réessayez.',
     },

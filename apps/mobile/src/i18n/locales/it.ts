@@ -418,7 +418,8 @@ export const it: Translation = {
         'Questo file non è testo UTF-8. Salvalo come testo semplice con codifica UTF-8 e sceglilo di nuovo.',
       fileTooLarge: 'Questo file supera i 40 MB. Scegline uno più piccolo.',
       tooManyWords: 'Questa lista supera il milione di parole. Scegline una più corta.',
-      noWords: 'Nel file non ci sono parole giocabili. Controlla il file e la sua lingua.',
+      noWords:
+        'Nel file non ci sono parole giocabili. Controlla il file e la sua lingua. Serve una parola per riga.',
       storage:
         'Impossibile leggere il file o salvare la lista. Controlla lo spazio libero sul telefono e riprova.',
     },

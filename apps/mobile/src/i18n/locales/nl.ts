@@ -418,7 +418,7 @@ export const nl: Translation = {
       fileTooLarge: 'Dit bestand is groter dan 40 MB. Kies een kleiner bestand.',
       tooManyWords: 'Deze lijst heeft meer dan 1.000.000 woorden. Kies een kortere.',
       noWords:
-        'We vonden geen speelbare woorden in dit bestand. Controleer het bestand en de taal.',
+        'We vonden geen speelbare woorden in dit bestand. Controleer het bestand en de taal. Er moet één woord op elke regel staan.',
       storage:
         'Het bestand lezen of de lijst opslaan is mislukt. Controleer of je telefoon ruimte vrij heeft en probeer het opnieuw.',
     },

@@ -414,7 +414,8 @@ export const no: Translation = {
         'Filen er ikke UTF-8-tekst. Lagre den som ren tekst med UTF-8-koding og velg den på nytt.',
       fileTooLarge: 'Filen er over 40 MB. Velg en mindre.',
       tooManyWords: 'Listen har over en million ord. Velg en kortere.',
-      noWords: 'Vi fant ingen spillbare ord i filen. Sjekk filen og språket.',
+      noWords:
+        'Vi fant ingen spillbare ord i filen. Sjekk filen og språket. Det må stå ett ord på hver linje.',
       storage:
         'Kunne ikke lese filen eller lagre listen. Sjekk at telefonen har ledig plass, og prøv igjen.',
     },

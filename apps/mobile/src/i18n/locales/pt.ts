@@ -417,7 +417,8 @@ export const pt: Translation = {
         'Este arquivo não é texto UTF-8. Salve-o como texto simples com codificação UTF-8 e escolha-o de novo.',
       fileTooLarge: 'Este arquivo tem mais de 40 MB. Escolha um menor.',
       tooManyWords: 'Esta lista tem mais de um milhão de palavras. Escolha uma menor.',
-      noWords: 'Não há palavras jogáveis neste arquivo. Confira o arquivo e o idioma.',
+      noWords:
+        'Não há palavras jogáveis neste arquivo. Confira o arquivo e o idioma. É preciso ter uma palavra por linha.',
       storage:
         'Não foi possível ler o arquivo ou salvar a lista. Veja se há espaço livre no telefone e tente de novo.',
     },

@@ -423,7 +423,8 @@ export const ro: Translation = {
         'Fișierul nu este text UTF-8. Salvează-l ca text simplu cu codificare UTF-8 și alege-l din nou.',
       fileTooLarge: 'Fișierul depășește 40 MB. Alege unul mai mic.',
       tooManyWords: 'Lista are peste un milion de cuvinte. Alege una mai scurtă.',
-      noWords: 'Nu am găsit cuvinte jucabile în fișier. Verifică fișierul și limba lui.',
+      noWords:
+        'Nu am găsit cuvinte jucabile în fișier. Verifică fișierul și limba lui. Trebuie să aibă un cuvânt pe fiecare rând.',
       storage:
         'Nu am putut citi fișierul sau salva lista. Verifică spațiul liber de pe telefon și încearcă din nou.',
     },

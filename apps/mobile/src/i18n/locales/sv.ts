@@ -417,7 +417,8 @@ export const sv: Translation = {
         'Filen är inte UTF-8-text. Spara den som ren text med UTF-8-kodning och välj den igen.',
       fileTooLarge: 'Filen är större än 40 MB. Välj en mindre.',
       tooManyWords: 'Listan har över en miljon ord. Välj en kortare.',
-      noWords: 'Vi hittade inga spelbara ord i filen. Kontrollera filen och språket.',
+      noWords:
+        'Vi hittade inga spelbara ord i filen. Kontrollera filen och språket. Det ska stå ett ord på varje rad.',
       storage:
         'Det gick inte att läsa filen eller spara listan. Kontrollera att telefonen har ledigt utrymme och försök igen.',
     },
