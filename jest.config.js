@@ -21,6 +21,8 @@ function createNodeProject(displayName, directories, overrides = {}) {
 module.exports = {
   // A test's first import compiles React Native when the transform cache is cold.
   testTimeout: 60_000,
+  // Each screen test file loads the whole app, and a process retains part of it.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject('packages', ['packages']),
     createNodeProject('tools', [

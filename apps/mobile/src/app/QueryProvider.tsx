@@ -10,7 +10,7 @@ import { AppState } from 'react-native';
 import { useServices } from '../state/services';
 
 /** react-query restarts this timer while an unobserved mutation is pending, so 0 would busy-loop. */
-const MUTATION_GC_TIME_MS = 500;
+const MUTATION_GC_TIME_MS = 250;
 
 function createQueryClient(): QueryClient {
   // The database is the cache of anything durable, so an unobserved result is dropped at once.
