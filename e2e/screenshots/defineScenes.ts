@@ -32,8 +32,28 @@ async function findAxeViolations(page: Page) {
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .setLegacyMode()
     .analyze();
+  const clippedLabels = await findClippedLabels(page);
+  // axe compares a label with only the text that is on the screen, which omits the middle of a clipped row.
+  const isClippedRow = (id: string, html: string) =>
+    id === 'label-content-name-mismatch' &&
+    clippedLabels.some((label) => html.includes(`"${label}"`));
+
   return violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`),
+    nodes
+      .filter(({ html }) => !isClippedRow(id, html))
+      .map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`),
+  );
+}
+
+/** Returns the labels of the buttons that the bottom of the window cuts through. */
+function findClippedLabels(page: Page) {
+  return page.locator('button[aria-label]').evaluateAll((buttons) =>
+    buttons
+      .filter((button) => {
+        const { top, bottom } = button.getBoundingClientRect();
+        return top < innerHeight && bottom > innerHeight;
+      })
+      .map((button) => button.ariaLabel),
   );
 }
 

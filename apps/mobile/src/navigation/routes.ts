@@ -8,8 +8,8 @@ export interface WordDetailParams {
   word: string;
   /** Defaults to the active dictionary. */
   dictionaryId?: string;
-  /** Defaults to the sum of the tile values. */
-  score?: number;
+  /** Added to the sum of the tile values. */
+  bingoBonus?: number;
   /** The indexes of the letters that come from blanks. */
   blankPositions?: readonly number[];
 }

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { fireEvent, act, screen } from '@testing-library/react-native';
 
 import { createTestCamera } from '../../../test/camera.fake';
 import { createFailingRequest } from '../../../test/coachApi.fake';
@@ -26,6 +26,20 @@ test('goes from a photo to the best plays', async () => {
   await pressControl('Find best plays');
 
   expect(await screen.findByLabelText(/^CATS, .*, 6 points/)).toBeOnTheScreen();
+});
+
+test('asks before deleting a board that used a scan', async () => {
+  const services = await renderScreen('boardCoach');
+  await takePhoto();
+  await screen.findByLabelText(READ_BOARD_LABEL);
+  await restartApp(services, 'games');
+
+  await fireEvent(
+    await screen.findByRole('button', { name: /^Board ready/ }),
+    'accessibilityAction',
+  );
+
+  expect(screen.getByText('Delete this board?')).toBeOnTheScreen();
 });
 
 test('offers the photo library when the camera is denied', async () => {

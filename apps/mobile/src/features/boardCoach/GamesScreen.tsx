@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BoardScan } from '../../database/boardScans';
@@ -38,6 +38,7 @@ export function GamesScreen({ navigation }: ScreenProps<'games'>): ReactNode {
   const runWrite = useDatabaseWrite();
   const showToast = useShowToast();
   const savedGames = useSavedGames();
+  const [paidScanToDelete, setPaidScanToDelete] = useState<BoardScan | null>(null);
   const bestPlays = useObservable(useMemo(() => observeBestPlays(services.database), [services]));
 
   function getSubtitle(entry: SavedEntry): string {
@@ -68,12 +69,22 @@ export function GamesScreen({ navigation }: ScreenProps<'games'>): ReactNode {
     requestBalanceSync(queryClient);
   }
 
-  function renderEntry(entry: Game | BoardScan): ReactNode {
+  function deleteEntry(entry: SavedEntry): void {
+    if (!isScan(entry)) {
+      void deleteWithUndo(entry);
+    } else if (entry.usedCredit === null) {
+      void deleteAndRefund(entry);
+    } else {
+      setPaidScanToDelete(entry);
+    }
+  }
+
+  function renderEntry(entry: SavedEntry): ReactNode {
     return (
       <SwipeToDelete
         key={entry.id}
         onPress={() => savedGames?.openEntry(entry)}
-        onDelete={() => (isScan(entry) ? deleteAndRefund(entry) : deleteWithUndo(entry))}
+        onDelete={() => deleteEntry(entry)}
       >
         {(rowProps) => (
           <LinkRow
@@ -116,6 +127,15 @@ export function GamesScreen({ navigation }: ScreenProps<'games'>): ReactNode {
             />
           )}
         </ScrollArea>
+      )}
+      {paidScanToDelete && (
+        <ConfirmDialog
+          title={t('games.deleteScanTitle')}
+          message={t('games.deleteScanMessage')}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => void runWrite(() => deleteScan(services, paidScanToDelete))}
+          onClose={() => setPaidScanToDelete(null)}
+        />
       )}
     </Screen>
   );

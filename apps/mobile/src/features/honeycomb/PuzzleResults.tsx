@@ -32,7 +32,7 @@ export function PuzzleResults({ result, offersHints }: PuzzleResultsProps): Reac
       <WordRow
         word={word}
         score={points}
-        isPuzzleScore
+
         badge={isPangram ? pangramLabel : undefined}
         badgeIcon={Star}
       />

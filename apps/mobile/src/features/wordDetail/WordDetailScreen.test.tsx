@@ -76,3 +76,11 @@ test('shares the word with its score', async () => {
 
   expect(device.shareText).toHaveBeenCalledWith('CAT · 5 points');
 });
+
+test('scores the tiles that it shows, plus the bingo bonus', async () => {
+  await renderScreen('wordDetail', {
+    params: { word: 'CARRO', dictionaryId: 'es-tournament', blankPositions: [4], bingoBonus: 50 },
+  });
+
+  expect(await screen.findByText('62')).toBeOnTheScreen();
+});

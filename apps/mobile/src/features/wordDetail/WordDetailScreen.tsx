@@ -1,4 +1,3 @@
-import { scoreWord } from '@word-finder/engine/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,16 +15,17 @@ import { WordActions } from './WordActions';
 
 export function WordDetailScreen({ route, navigation }: ScreenProps<'wordDetail'>): ReactNode {
   const { t } = useTranslation();
-  const { word, dictionaryId, blankPositions } = route.params;
+  const { word, dictionaryId, blankPositions, bingoBonus = 0 } = route.params;
   const dictionary = useDictionary(dictionaryId);
   const ruleSet = useRuleSet(dictionary.language);
-  const score = route.params.score ?? scoreWord(word, ruleSet);
+  const tiles = getWordFaces(word, ruleSet, blankPositions);
+  const score = tiles.reduce((sum, { value = 0 }) => sum + value, bingoBonus);
 
   return (
     <SheetContent>
       <Row gap="md">
         <Column fills>
-          <TileRow tiles={getWordFaces(word, ruleSet, blankPositions)} label={word} />
+          <TileRow tiles={tiles} label={word} />
         </Column>
         <Column align="center">
           <Text variant="display" color="primary">

@@ -626,6 +626,8 @@ export const da: Translation = {
     unreadPhoto: 'Fotoet er ikke læst endnu',
     uncheckedPhoto: 'Brættet er klar til tjek',
     lastBestPlay: 'seneste tip: {{word}}',
+    deleteScanTitle: 'Slet dette bræt?',
+    deleteScanMessage: 'Det brugte en scanning, som du ikke får tilbage.',
     deleted: 'Spillet er slettet',
     emptyTitle: 'Ingen gemte spil',
     emptyMessage: 'Scan eller indtast et bræt, så venter det her på din næste tur.',

@@ -53,14 +53,14 @@ export const de: Translation = {
   tools: {
     wordFinder: { name: 'Wortsuche', tagline: 'Alle Wörter deiner Bank, nach Punkten' },
     boardCoach: { name: 'Brett-Coach', tagline: 'Brett knipsen, beste Züge sehen' },
-    dailyFive: { name: 'Tageswort', tagline: 'Fünf Buchstaben' },
+    dailyFive: { name: 'Tageswort', tagline: 'Wort des Tages' },
     anagram: { name: 'Anagramm', tagline: 'Alles verwenden' },
     crossword: { name: 'Kreuzwort', tagline: 'Lücken füllen' },
     scramble: { name: 'Wortsalat', tagline: 'Chaos entwirren' },
-    honeycomb: { name: 'Wabe', tagline: 'Jedes Wort finden' },
-    pangram: { name: 'Pangramm', tagline: 'Nutze alle sieben' },
+    honeycomb: { name: 'Wabe', tagline: 'Alle Wörter' },
+    pangram: { name: 'Pangramm', tagline: 'Alle sieben' },
     verifier: { name: 'Wortprüfer', tagline: 'Gilt das Wort?' },
-    ask: { name: 'Fragen', tagline: 'Beschreib es kurz' },
+    ask: { name: 'Fragen', tagline: 'Beschreib es' },
   },
   home: { heroTitle: 'Finde das beste Wort', heroTiles: 'STEINE#' },
   intro: {
@@ -639,6 +639,8 @@ export const de: Translation = {
     unreadPhoto: 'Foto noch nicht gelesen',
     uncheckedPhoto: 'Brett bereit zum Prüfen',
     lastBestPlay: 'letzter Tipp: {{word}}',
+    deleteScanTitle: 'Dieses Brett löschen?',
+    deleteScanMessage: 'Es hat einen Scan verbraucht, den du dadurch nicht zurückbekommst.',
     deleted: 'Partie gelöscht',
     emptyTitle: 'Keine gespeicherten Partien',
     emptyMessage:

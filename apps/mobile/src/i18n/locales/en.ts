@@ -629,6 +629,8 @@ export const en = {
     unreadPhoto: 'Photo not read yet',
     uncheckedPhoto: 'Board ready to check',
     lastBestPlay: 'last tip: {{word}}',
+    deleteScanTitle: 'Delete this board?',
+    deleteScanMessage: 'It used a scan, which deleting won’t give back.',
     deleted: 'Game deleted',
     emptyTitle: 'No saved games',
     emptyMessage: 'Scan or type a board, and it waits here for your next turn.',

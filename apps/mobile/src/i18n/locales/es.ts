@@ -644,6 +644,8 @@ export const es: Translation = {
     unreadPhoto: 'Foto aún sin leer',
     uncheckedPhoto: 'Tablero listo para revisar',
     lastBestPlay: 'último consejo: {{word}}',
+    deleteScanTitle: '¿Eliminar este tablero?',
+    deleteScanMessage: 'Ha gastado un escaneo, que no recuperarás al eliminarlo.',
     deleted: 'Partida eliminada',
     emptyTitle: 'No hay partidas guardadas',
     emptyMessage: 'Escanea o escribe un tablero y te esperará aquí hasta tu próximo turno.',

@@ -639,6 +639,8 @@ export const fr: Translation = {
     unreadPhoto: 'Photo pas encore lue',
     uncheckedPhoto: 'Plateau à vérifier',
     lastBestPlay: 'dernier conseil : {{word}}',
+    deleteScanTitle: 'Supprimer ce plateau ?',
+    deleteScanMessage: 'Il a utilisé un scan, qui ne vous sera pas rendu.',
     deleted: 'Partie supprimée',
     emptyTitle: 'Aucune partie enregistrée',
     emptyMessage: 'Scannez ou saisissez un plateau : il vous attendra ici pour le prochain tour.',

@@ -631,6 +631,8 @@ export const it: Translation = {
     unreadPhoto: 'Foto non ancora letta',
     uncheckedPhoto: 'Tabellone da controllare',
     lastBestPlay: 'ultimo consiglio: {{word}}',
+    deleteScanTitle: 'Eliminare questo tabellone?',
+    deleteScanMessage: 'Ha usato una scansione, che non ti verrà restituita.',
     deleted: 'Partita eliminata',
     emptyTitle: 'Nessuna partita salvata',
     emptyMessage: 'Scansiona o scrivi un tabellone: lo ritroverai qui al prossimo turno.',

@@ -630,6 +630,8 @@ export const nl: Translation = {
     unreadPhoto: 'Foto nog niet gelezen',
     uncheckedPhoto: 'Bord klaar om na te kijken',
     lastBestPlay: 'laatste tip: {{word}}',
+    deleteScanTitle: 'Dit bord verwijderen?',
+    deleteScanMessage: 'Het heeft een scan gekost, die je niet terugkrijgt.',
     deleted: 'Spel verwijderd',
     emptyTitle: 'Geen bewaarde spellen',
     emptyMessage: 'Scan of typ een bord, dan staat het hier klaar voor je volgende beurt.',

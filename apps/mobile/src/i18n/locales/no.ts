@@ -626,6 +626,8 @@ export const no: Translation = {
     unreadPhoto: 'Bildet er ikke lest ennå',
     uncheckedPhoto: 'Brettet er klart til sjekk',
     lastBestPlay: 'siste tips: {{word}}',
+    deleteScanTitle: 'Slette dette brettet?',
+    deleteScanMessage: 'Det brukte en skanning, som du ikke får tilbake.',
     deleted: 'Spillet er slettet',
     emptyTitle: 'Ingen lagrede spill',
     emptyMessage: 'Skann eller skriv inn et brett, så venter det her til neste tur.',

@@ -632,6 +632,8 @@ export const pt: Translation = {
     unreadPhoto: 'Foto ainda não lida',
     uncheckedPhoto: 'Tabuleiro pronto para conferir',
     lastBestPlay: 'última dica: {{word}}',
+    deleteScanTitle: 'Excluir este tabuleiro?',
+    deleteScanMessage: 'Ele usou uma leitura, que não será devolvida.',
     deleted: 'Partida apagada',
     emptyTitle: 'Nenhuma partida salva',
     emptyMessage: 'Fotografe ou digite um tabuleiro e ele fica aqui até sua próxima vez.',

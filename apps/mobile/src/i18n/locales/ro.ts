@@ -640,6 +640,8 @@ export const ro: Translation = {
     unreadPhoto: 'Poză încă necitită',
     uncheckedPhoto: 'Tablă gata de verificat',
     lastBestPlay: 'ultimul sfat: {{word}}',
+    deleteScanTitle: 'Ștergi această tablă?',
+    deleteScanMessage: 'A folosit o scanare, pe care nu o primești înapoi.',
     deleted: 'Joc șters',
     emptyTitle: 'Niciun joc salvat',
     emptyMessage: 'Scanează sau scrie o tablă și o găsești aici la tura următoare.',

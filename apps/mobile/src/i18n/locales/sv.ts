@@ -629,6 +629,8 @@ export const sv: Translation = {
     unreadPhoto: 'Fotot är inte läst än',
     uncheckedPhoto: 'Brädet är redo att granskas',
     lastBestPlay: 'senaste tips: {{word}}',
+    deleteScanTitle: 'Radera det här brädet?',
+    deleteScanMessage: 'Det använde en skanning, som du inte får tillbaka.',
     deleted: 'Partiet är raderat',
     emptyTitle: 'Inga sparade partier',
     emptyMessage: 'Skanna eller skriv in ett bräde, så väntar det här till din nästa tur.',

@@ -63,7 +63,7 @@ export function FilteredWords({ result, onRemoveFilter, children }: FilteredWord
 
   const renderWord = useCallback(
     ({ isBingo, ...rowProps }: WordResult) => (
-      <WordRow {...rowProps} badge={isBingo ? `+${result.bingoBonus}` : undefined} />
+      <WordRow {...rowProps} bingoBonus={isBingo ? result.bingoBonus : undefined} />
     ),
     [result.bingoBonus],
   );

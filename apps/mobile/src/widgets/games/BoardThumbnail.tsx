@@ -3,8 +3,7 @@ import { BOARD_SIZE, type Layout } from '@word-finder/engine/rules';
 import type { ReactNode } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import type { ColorName } from '../../ui/theme/colors';
-import { useTheme } from '../../ui/theme/ThemeProvider';
+import { LIGHT_COLORS, type ColorName } from '../../ui/theme/colors';
 
 interface BoardThumbnailProps {
   layout: Layout;
@@ -28,18 +27,17 @@ function getPathsByColor(layout: Layout, grid: Grid): Map<ColorName, string> {
   return paths;
 }
 
+/** Light in both themes, because the dark premium colors are indistinct at this size. */
 export function BoardThumbnail({
   layout,
   grid = EMPTY_GRID,
   size,
 }: BoardThumbnailProps): ReactNode {
-  const { colors } = useTheme();
-
   return (
     <Svg width={size} height={size} viewBox={`0 0 ${PADDED_SIZE} ${PADDED_SIZE}`}>
-      <Rect width={PADDED_SIZE} height={PADDED_SIZE} rx={2} fill={colors.square} />
+      <Rect width={PADDED_SIZE} height={PADDED_SIZE} rx={2} fill={LIGHT_COLORS.square} />
       {[...getPathsByColor(layout, grid)].map(([color, path]) => (
-        <Path key={color} d={path} fill={colors[color]} />
+        <Path key={color} d={path} fill={LIGHT_COLORS[color]} />
       ))}
     </Svg>
   );

@@ -16,8 +16,8 @@ import { useDefinition } from './useDefinition';
 interface WordRowProps {
   word: string;
   score: number;
-  /** A puzzle's own points are not passed to Word Detail, which shows tile values. */
-  isPuzzleScore?: boolean;
+  /** The part of `score` that is a bingo bonus. It is shown as the badge. */
+  bingoBonus?: number;
   blankPositions?: readonly number[];
   boardPositions?: readonly number[];
   badge?: string;
@@ -31,10 +31,10 @@ const GLOSS_PLACEHOLDER = '\u00a0';
 export const WordRow = memo(function WordRow({
   word,
   score,
-  isPuzzleScore = false,
+  bingoBonus,
   blankPositions = [],
   boardPositions,
-  badge,
+  badge = bingoBonus === undefined ? undefined : `+${bingoBonus}`,
   badgeIcon,
 }: WordRowProps): ReactNode {
   const { t } = useTranslation();
@@ -55,9 +55,7 @@ export const WordRow = memo(function WordRow({
   return (
     <ListRow
       aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={() =>
-        openWordDetail({ word, score: isPuzzleScore ? undefined : score, blankPositions })
-      }
+      onPress={() => openWordDetail({ word, bingoBonus, blankPositions })}
     >
       <Column fills>
         <Row gap="sm" wraps>
