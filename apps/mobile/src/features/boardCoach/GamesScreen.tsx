@@ -20,6 +20,7 @@ import { ScrollArea } from '../../ui/layout/ScrollArea';
 import { CardList } from '../../ui/lists/CardList';
 import { LinkRow } from '../../ui/lists/labeledRows';
 import { SwipeToDelete } from '../../ui/lists/SwipeToDelete';
+import { ConfirmDialog } from '../../ui/overlays/ConfirmDialog';
 import { useShowToast } from '../../ui/overlays/ToastProvider';
 import { GameThumbnail } from '../../widgets/games/GameThumbnail';
 import {

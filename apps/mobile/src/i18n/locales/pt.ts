@@ -632,7 +632,7 @@ export const pt: Translation = {
     unreadPhoto: 'Foto ainda não lida',
     uncheckedPhoto: 'Tabuleiro pronto para conferir',
     lastBestPlay: 'última dica: {{word}}',
-    deleteScanTitle: 'Excluir este tabuleiro?',
+    deleteScanTitle: 'Apagar este tabuleiro?',
     deleteScanMessage: 'Ele usou uma leitura, que não será devolvida.',
     deleted: 'Partida apagada',
     emptyTitle: 'Nenhuma partida salva',
