@@ -8,8 +8,8 @@ import sharp from 'sharp';
 
 import { openImage } from './photo/sensor';
 import { Random } from './random';
-import { renderScene } from './scene';
-import { createCellSamples } from './trainingSet/cellSamples';
+import { renderScene, type SceneKind } from './scene';
+import { createCellSamples, createValueSamples } from './trainingSet/cellSamples';
 import { createLocatorSample } from './trainingSet/locatorSamples';
 
 /** Writes `images`, which are of one size, stacked from top to bottom. */
@@ -20,31 +20,34 @@ async function writeImageStrip(filePath: string, images: readonly RgbImage[]): P
     .toFile(filePath);
 }
 
-async function writeSamples(outputDirectory: string, seed: number): Promise<void> {
-  const scene = await renderScene(seed);
+async function writeSamples(
+  outputDirectory: string,
+  seed: number,
+  kind?: SceneKind,
+): Promise<void> {
+  const scene = await renderScene(seed, { kind });
   const random = new Random(-seed);
   const pyramid = createPyramid(await decodeImage(scene.jpeg));
-  const cells = createCellSamples(random, scene, pyramid);
-  const views = [true, true, false].map((isRectified) =>
-    createLocatorSample(random, scene, pyramid, isRectified),
-  );
+  const samplesByName = {
+    cells: createCellSamples(random, scene, pyramid),
+    values: createValueSamples(random, scene, pyramid),
+    views: [true, true, false].map((isRectified) =>
+      createLocatorSample(random, scene, pyramid, isRectified),
+    ),
+  };
 
   const basePath = path.join(outputDirectory, String(seed));
-  if (cells.length > 0) {
-    await writeImageStrip(
-      `${basePath}.cells.jpg`,
-      cells.map(({ image }) => image),
-    );
+  const labels: Record<string, unknown[]> = {};
+  for (const [name, samples] of Object.entries(samplesByName)) {
+    labels[name] = samples.map((sample) => sample.labels);
+    if (samples.length > 0) {
+      await writeImageStrip(
+        `${basePath}.${name}.jpg`,
+        samples.map(({ image }) => image),
+      );
+    }
   }
-  await writeImageStrip(
-    `${basePath}.views.jpg`,
-    views.map(({ image }) => image),
-  );
   // Training may run at the same time. It lists the JSON files, so each appears last and whole.
-  const labels = {
-    cells: cells.map((cell) => cell.labels),
-    views: views.map((view) => view.labels),
-  };
   await writeFile(`${basePath}.partial`, JSON.stringify(labels));
   await rename(`${basePath}.partial`, `${basePath}.json`);
 }
@@ -54,13 +57,15 @@ async function main(): Promise<void> {
     options: {
       output: { type: 'string', default: 'build/scenes' },
       'first-seed': { type: 'string', default: '1' },
+      'screenshots-only': { type: 'boolean' },
       count: { type: 'string', default: '12000' },
     },
   });
+  const kind = values['screenshots-only'] ? 'screenshot' : undefined;
   sharp.concurrency(1);
   await mkdir(values.output, { recursive: true });
   for (let index = 0; index < Number(values.count); index++) {
-    await writeSamples(values.output, Number(values['first-seed']) + index);
+    await writeSamples(values.output, Number(values['first-seed']) + index, kind);
   }
 }
 

@@ -7,6 +7,8 @@ import type { PlacedTile } from './position';
 /** The apparent centre of a cell's tile, or of its square if it is empty, in board coordinates. */
 export interface RenderedCell extends Point {
   quarterTurns: number;
+  /** For a tile in a screenshot, its member of `VALUE_CLASSES`. */
+  displayedValue?: number | null;
 }
 
 export interface RackSlot extends CellRegion {

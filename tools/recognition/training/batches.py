@@ -11,7 +11,7 @@ from PIL import Image
 from torch import Tensor
 from torch.nn import functional
 
-from networks import BOARD_SIZE
+from networks import BOARD_SIZE, VALUE_CLASS_COUNT
 
 Batch = tuple[Tensor, ...]
 
@@ -85,6 +85,14 @@ def load_classifier_samples(path: Path) -> Batch:
     labels[labels[:, ROTATION] != 0, LETTER : PREMIUM + 1] = NO_LABEL
     labels[~has_text, ROTATION] = NO_LABEL
     return crops, labels
+
+
+def load_value_samples(path: Path) -> Batch:
+    """Returns a scene's blanks and half of its other tiles."""
+    labels = torch.tensor(json.loads(path.read_text())["values"])[:, 0]
+    has_points = (labels > 0) & (labels < VALUE_CLASS_COUNT - 1)
+    is_selected = ~has_points | (torch.rand(len(labels)) < 0.5)
+    return read_strip(path.with_suffix(".values.jpg"))[is_selected], labels[is_selected]
 
 
 def draw_peaks(targets: list[list[float]], coordinates: Tensor) -> Tensor:

@@ -1,12 +1,13 @@
-"""The three networks. Each takes and returns the tensors that the server exchanges with it."""
+"""The networks. Each takes and returns the tensors that the server exchanges with it."""
 
 import torch
 from torch import Tensor, nn
 
 BOARD_SIZE = 15
 # The class counts of cellClasses.ts, in the order of a cell's labels in the training set.
-HEAD_SIZES = {"kind": 4, "letter": 37, "premium": 5, "rotation": 4, "medium": 2}
+HEAD_SIZES = {"kind": 3, "letter": 37, "premium": 5, "rotation": 4, "medium": 2}
 APPEARANCE_SIZE = 4
+VALUE_CLASS_COUNT = 12
 
 
 def create_convolution(
@@ -81,10 +82,36 @@ class Classifier(nn.Module):
 
     def forward(self, crops: Tensor) -> tuple[Tensor, ...]:
         pixels = crops.float()
-        centered = pixels - pixels.mean((1, 2, 3), keepdim=True)
-        contrast = centered.abs().mean((1, 2, 3), keepdim=True)
-        logits = self.heads(self.body((centered / (contrast + 6)).permute(0, 3, 1, 2)))
+        logits = self.heads(self.body(normalize_crops(pixels)))
         return *logits.split(list(HEAD_SIZES.values()), 1), measure_appearance(pixels)
+
+
+class ValueReader(nn.Module):
+    """Maps tile faces of RGB bytes (batch, 40, 40, 3) to the logits of their point values."""
+
+    def __init__(self) -> None:
+        super().__init__()
+        self.body = nn.Sequential(
+            create_convolution(3, 24, 4, 2),
+            create_convolution(24, 32, 4, 2),
+            Residual(create_convolution(32, 32)),
+            create_convolution(32, 64, 1, 1, 0),
+            # The value may be in any corner.
+            nn.MaxPool2d(10),
+            create_convolution(64, 48, 1, 1, 0),
+            nn.Flatten(),
+            nn.Linear(48, VALUE_CLASS_COUNT),
+        )
+
+    def forward(self, crops: Tensor) -> Tensor:
+        return self.body(normalize_crops(crops.float()))
+
+
+def normalize_crops(pixels: Tensor) -> Tensor:
+    """Gives each crop the same brightness and contrast, and moves its channels to axis 1."""
+    centered = pixels - pixels.mean((1, 2, 3), keepdim=True)
+    contrast = centered.abs().mean((1, 2, 3), keepdim=True)
+    return (centered / (contrast + 6)).permute(0, 3, 1, 2)
 
 
 def measure_appearance(pixels: Tensor) -> Tensor:
@@ -96,7 +123,7 @@ def measure_appearance(pixels: Tensor) -> Tensor:
 
 
 class Context(nn.Module):
-    """Revises the kind logits (batch, 225, 4) of a board's cells by comparing the cells.
+    """Revises the kind logits (batch, 225, 3) of a board's cells by comparing the cells.
 
     A blank differs from an empty square mainly in having the color of that board's tiles, and in
     completing a word.
@@ -136,7 +163,7 @@ class Context(nn.Module):
         hue = torch.cat([red - green, (red + green) / 2 - blue], 2)
         distances = [get_squared_distances(p) for p in (brightness, hue, positions, orbits)]
         is_other_cell = (distances[2] > 0.5).float()
-        has_letter = kind_logits.softmax(2)[:, :, 1::2].sum(2, keepdim=True)
+        has_letter = kind_logits.softmax(2)[:, :, 1:2]
         groups = torch.cat([has_letter, 1 - has_letter], 2)
 
         features = []

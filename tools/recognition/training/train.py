@@ -14,11 +14,11 @@ from torch.nn import functional
 import batches
 from batches import CELL_COUNT, Batch
 from muon import Muon
-from networks import APPEARANCE_SIZE, HEAD_SIZES, Classifier, Context, Locator
+from networks import APPEARANCE_SIZE, HEAD_SIZES, Classifier, Context, Locator, ValueReader
 
 BUILD_DIRECTORY = Path(__file__).parents[1] / "build"
 MODEL_DIRECTORY = Path(__file__).parents[3] / "apps/server/models"
-HEAD_LOSS_WEIGHTS = torch.tensor([1.5, 1, 0.2, 0.25, 0.05])
+HEAD_LOSS_WEIGHTS = torch.tensor([2, 1, 0.2, 0.25, 0.05])
 WARMUP_STEPS = 40
 LOG_INTERVAL_STEPS = 200
 
@@ -47,6 +47,14 @@ def stream_classifier_losses(network: Classifier, options: argparse.Namespace) -
             for logits, expected in zip(head_logits, labels.T, strict=True)
         ]
         yield HEAD_LOSS_WEIGHTS * torch.stack(losses)
+
+
+def stream_value_losses(network: ValueReader, options: argparse.Namespace) -> Iterator[Tensor]:
+    stream = batches.stream_batches(
+        options.scenes, ".values.jpg", batches.load_value_samples, 128, 400
+    )
+    for crops, expected in stream:
+        yield functional.cross_entropy(network(crops), expected)[None]
 
 
 def stream_context_losses(network: Context, options: argparse.Namespace) -> Iterator[Tensor]:
@@ -100,9 +108,10 @@ def export_network(network: nn.Module, path: Path) -> None:
     if isinstance(network, Locator):
         inputs = {"images": torch.zeros(1, 64, 64, 3, dtype=torch.uint8)}
         output_names, dynamic_axes = ["maps"], {"images": {1: "height", 2: "width"}}
-    elif isinstance(network, Classifier):
+    elif isinstance(network, Classifier | ValueReader):
         inputs = {"crops": torch.zeros(2, 40, 40, 3, dtype=torch.uint8)}
-        output_names, dynamic_axes = [*HEAD_SIZES, "appearance"], {"crops": {0: "batch"}}
+        output_names = [*HEAD_SIZES, "appearance"] if isinstance(network, Classifier) else ["value"]
+        dynamic_axes = {"crops": {0: "batch"}}
     else:
         sizes = {"kind": HEAD_SIZES["kind"], "appearance": APPEARANCE_SIZE}
         inputs = {name: torch.zeros(1, CELL_COUNT, size) for name, size in sizes.items()}
@@ -125,6 +134,7 @@ def main() -> None:
     tasks = {
         "locator": (Locator, stream_locator_losses),
         "classifier": (Classifier, stream_classifier_losses),
+        "value": (ValueReader, stream_value_losses),
         "context": (Context, stream_context_losses),
     }
     parser = argparse.ArgumentParser(description=__doc__)

@@ -11,6 +11,8 @@ import { warpPyramid, type ImagePyramid, type RgbImage } from './imageWarp';
 export const CROP_PIXELS = 40;
 /** A crop's side as a multiple of its cell's side. The margin shows tile edges and shadows. */
 const CROP_SPAN = 1.4;
+/** The region size whose crop shows one tile and nothing of its neighbors' values. */
+export const TILE_FACE_SIZE = 1 / CROP_SPAN;
 
 /** A cell or a rack tile, in board coordinates: the grid spans 0 to 15 on both axes. */
 export interface CellRegion extends Point {

@@ -8,7 +8,7 @@ import type { LetterReader } from './letterReading';
 import { runClassifier, type CellPrediction } from './models';
 import { applySoftmax, averageVectors, findMaxIndex } from './probability';
 
-const MAX_RECHECK_CONFIDENCE = 0.99;
+const MAX_RECHECK_CONFIDENCE = 0.995;
 const MAX_RECHECK_COUNT = 30;
 const PARALLAX_RADIUS_CELLS = 3;
 /** A letter that was detected this far from its expected centre is rechecked at any confidence. */
@@ -20,8 +20,9 @@ const RECHECK_CROPS = [
   { blend: 0.7, x: 0.03, y: -0.04, size: 0.94 },
   { blend: 1, x: -0.02, y: -0.02, size: 1.03 },
 ];
+const SUFFICIENT_UPRIGHT_PROBABILITY = 0.8;
 /** High, because turned tiles are rare and N, Z, M and W resemble each other when turned. */
-const MIN_TURNED_TILE_PROBABILITY = 0.95;
+const MIN_TURNED_TILE_ODDS_RATIO = 30;
 
 export interface ClassifiedBoard extends BoardLocation {
   predictions: CellPrediction[];
@@ -89,6 +90,10 @@ function getExpectedTileCenter(
   return { x: center.x + xOffset, y: center.y + yOffset };
 }
 
+function getUprightOdds({ rotationProbabilities: [upright] }: CellPrediction): number {
+  return upright / (1 - upright);
+}
+
 /** Averages the predictions for several crops of a cell, turned upright if its tile is not. */
 async function recheckCell(
   pyramid: ImagePyramid,
@@ -113,8 +118,13 @@ async function recheckCell(
     };
   };
   const prediction = await predictAverage(0);
-  const isTurned = 1 - prediction.rotationProbabilities[0] > MIN_TURNED_TILE_PROBABILITY;
-  return isTurned ? predictAverage(findMaxIndex(prediction.rotationProbabilities)) : prediction;
+  const [uprightProbability, ...turnedProbabilities] = prediction.rotationProbabilities;
+  if (uprightProbability > SUFFICIENT_UPRIGHT_PROBABILITY) {
+    return prediction;
+  }
+  const turnedPrediction = await predictAverage(1 + findMaxIndex(turnedProbabilities));
+  const oddsRatio = getUprightOdds(turnedPrediction) / getUprightOdds(prediction);
+  return oddsRatio > MIN_TURNED_TILE_ODDS_RATIO ? turnedPrediction : prediction;
 }
 
 /** Turns `location` so that the board's text is upright, and classifies its cells. */

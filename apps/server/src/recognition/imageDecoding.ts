@@ -4,6 +4,9 @@ import type { RgbImage } from './imageWarp';
 
 const MAX_SIDE_PIXELS = 2048;
 
+// No image is decoded twice, and the cache would keep photos in memory after their scans.
+sharp.cache(false);
+
 /** Decodes `imageBytes` to sRGB, applies its EXIF orientation and limits its size. */
 export async function decodeImage(imageBytes: Uint8Array): Promise<RgbImage> {
   // Some phones write JPEG files that decode with warnings, which the default `failOn` rejects.

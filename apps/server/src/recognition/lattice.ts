@@ -15,6 +15,7 @@ const SEED_COUNT = 12;
 /** The distances from the seed, in cells, within which peaks are matched before each refit. */
 const GROWTH_RADII = [1, 2, 3, 5, 8, 14];
 const MIN_MATCH_COUNT = 7;
+const SUFFICIENT_MATCH_RATE = 0.9;
 const GROWTH_TOLERANCE_CELLS = 0.3;
 const MIN_AXIS_ANGLE_SINE = 0.6;
 
@@ -87,11 +88,19 @@ function growLattice(peaks: readonly Peak[], seed: Peak): LatticeMatch[] {
  */
 export function findLattice(peaks: readonly Peak[]): Homography | null {
   const seedInterval = Math.ceil(peaks.length / (2 * SEED_COUNT));
-  const [bestMatches = []] = peaks
+  const seeds = peaks
     .toSorted((first, second) => second.score - first.score)
     .filter((_, index) => index % seedInterval === 0)
-    .slice(0, SEED_COUNT)
-    .map((seed) => growLattice(peaks, seed))
-    .sort((first, second) => second.length - first.length);
+    .slice(0, SEED_COUNT);
+  let bestMatches: LatticeMatch[] = [];
+  for (const seed of seeds) {
+    const matches = growLattice(peaks, seed);
+    if (matches.length > bestMatches.length) {
+      bestMatches = matches;
+    }
+    if (bestMatches.length >= SUFFICIENT_MATCH_RATE * peaks.length) {
+      break;
+    }
+  }
   return bestMatches.length > 0 ? fitHomography(bestMatches) : null;
 }

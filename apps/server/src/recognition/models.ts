@@ -15,7 +15,7 @@ export const LOCATOR_BLOCK_PIXELS = 16;
 export const HEATMAP_STRIDE = 4;
 const REFERENCE_RACK_TILE_PIXELS = 28;
 
-type ModelName = 'locator' | 'classifier' | 'context';
+type ModelName = 'locator' | 'classifier' | 'context' | 'value';
 type ModelInputs = Record<string, { data: Uint8Array | Float32Array; shape: number[] }>;
 
 export interface LocatorMaps {
@@ -84,13 +84,19 @@ export async function runLocator(view: RgbImage): Promise<LocatorMaps> {
   };
 }
 
+function createCropBatch(crops: readonly RgbImage[]): ModelInputs {
+  const data = new Uint8Array(Buffer.concat(crops.map((crop) => crop.pixels)));
+  return { crops: { data, shape: [crops.length, CROP_PIXELS, CROP_PIXELS, CHANNEL_COUNT] } };
+}
+
+/** Returns the probabilities of `VALUE_CLASSES` for each tile face in `crops`. */
+export async function runValueModel(crops: readonly RgbImage[]): Promise<number[][]> {
+  const { value } = await runModel('value', createCropBatch(crops));
+  return getVectors(value).map(applySoftmax);
+}
+
 export async function runClassifier(crops: readonly RgbImage[]): Promise<CellPrediction[]> {
-  const outputs = await runModel('classifier', {
-    crops: {
-      data: new Uint8Array(Buffer.concat(crops.map((crop) => crop.pixels))),
-      shape: [crops.length, CROP_PIXELS, CROP_PIXELS, CHANNEL_COUNT],
-    },
-  });
+  const outputs = await runModel('classifier', createCropBatch(crops));
   const { kind, letter, premium, rotation, medium, appearance } = Object.fromEntries(
     Object.entries(outputs).map(([name, tensor]) => [name, getVectors(tensor)]),
   );

@@ -1,13 +1,14 @@
 import { BLANK, BOARD_SIZE, RACK_SIZE } from '@word-finder/engine/rules';
 
+import { getColorDistance } from './appearance';
 import { getKindProbabilities, getLetterProbability } from './cellClasses';
 import { cropCell, type CellRegion } from './cellCrop';
 import { getDistance, projectPoint, type Homography } from './geometry';
 import { findPeaks, sampleHeatmap, type Peak } from './heatmap';
-import { CHANNEL_COUNT, type ImagePyramid } from './imageWarp';
+import type { ImagePyramid } from './imageWarp';
 import type { LetterReader } from './letterReading';
 import { inspectView } from './locatorView';
-import { runClassifier, type CellPrediction } from './models';
+import { runClassifier } from './models';
 import { findMaxIndex, getMean, getSum } from './probability';
 
 /** The part of the screen that is searched, in board coordinates. */
@@ -22,11 +23,6 @@ const MAX_COLOR_DISTANCE = 0.25;
 
 type RackTile = CellRegion & Peak;
 type RackSlot = CellRegion & { isDetected: boolean };
-
-function getColorDistance(first: CellPrediction, second: CellPrediction): number {
-  const channels = first.appearance.slice(0, CHANNEL_COUNT);
-  return Math.hypot(...channels.map((value, channel) => value - second.appearance[channel]));
-}
 
 /** Returns the row of `candidates` with the highest total score, from left to right. */
 function selectRow(candidates: readonly RackTile[]): RackTile[] {
@@ -100,15 +96,16 @@ export async function readRack(
   const predictions = await runClassifier(
     slots.map((slot) => cropCell(pyramid, boardToImage, slot)),
   );
-  const detectedTiles = predictions.filter(
-    ({ kindLogits }, index) =>
-      slots[index].isDetected && getKindProbabilities(kindLogits).empty < 0.5,
+  const detectedTiles = predictions.filter((_, index) => slots[index].isDetected);
+  const letterTiles = detectedTiles.filter(
+    ({ kindLogits }) => getLetterProbability(kindLogits) > 0.5,
   );
-  // The locator misses some tiles, mainly blanks. They have the color of the detected tiles.
+  const referenceTiles = letterTiles.length > 0 ? letterTiles : detectedTiles;
+  // The locator confuses blanks with empty slots. Only a blank has the color of the other tiles.
   const rack = predictions
     .filter(({ kindLogits }) => getKindProbabilities(kindLogits).empty < MAX_EMPTY_PROBABILITY)
     .filter((slot) =>
-      detectedTiles.some((tile) => getColorDistance(slot, tile) < MAX_COLOR_DISTANCE),
+      referenceTiles.some((tile) => getColorDistance(slot, tile) < MAX_COLOR_DISTANCE),
     )
     .map(({ kindLogits, letterLogits }) =>
       getLetterProbability(kindLogits) > 0.5 ? readLetter(letterLogits).value : BLANK,

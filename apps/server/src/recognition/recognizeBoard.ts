@@ -15,16 +15,16 @@ import { validateImage } from './imageValidation';
 import { createPyramid, type RgbImage, type Size } from './imageWarp';
 import { createLetterReader, type Reading } from './letterReading';
 import { locateBoard } from './locateBoard';
+import { markBlanks } from './markBlanks';
 import { getMean } from './probability';
 import { readCells } from './readCells';
-import { readLayout } from './readLayout';
+import { poolSquares, readLayout } from './readLayout';
 import { readRack } from './readRack';
 import { detectScreenshot } from './screenshotDetection';
 import type { RecognitionResult, RecognizedBoard } from './recognitionResult';
 
-/** A board is too blurred if it is beyond both limits. */
-const MIN_BOARD_CONFIDENCE = 0.8;
-const MAX_UNCERTAIN_CELL_COUNT = 8;
+const MIN_BOARD_CONFIDENCE = 0.85;
+const MAX_UNCERTAIN_CELL_COUNT = 12;
 
 function isUncertain({ confidence }: Reading): boolean {
   return confidence < UNCERTAIN_CELL_THRESHOLD;
@@ -33,6 +33,13 @@ function isUncertain({ confidence }: Reading): boolean {
 function getBoardConfidence(cells: readonly Reading[]): number {
   const relevantCells = cells.filter((cell) => cell.value !== '' || isUncertain(cell));
   return getMean((relevantCells.length > 0 ? relevantCells : cells).map((cell) => cell.confidence));
+}
+
+function isTooBlurred(cells: readonly Reading[]): boolean {
+  return (
+    getBoardConfidence(cells) < MIN_BOARD_CONFIDENCE &&
+    cells.filter(isUncertain).length > MAX_UNCERTAIN_CELL_COUNT
+  );
 }
 
 function getRelativeCorners(
@@ -55,28 +62,23 @@ async function recognizeImage(image: RgbImage, language: LanguageCode): Promise<
 
   const readLetter = createLetterReader(language);
   const board = await classifyCells(pyramid, location, readLetter);
-  const isScreenshot = detectScreenshot(board);
-  const cells = await readCells(board, image, isScreenshot, readLetter);
-  const confidence = getBoardConfidence(cells);
-  if (
-    confidence < MIN_BOARD_CONFIDENCE &&
-    cells.filter(isUncertain).length > MAX_UNCERTAIN_CELL_COUNT
-  ) {
+  const readings = await readCells(board, image, readLetter);
+  if (isTooBlurred(readings)) {
     return { status: 'refused', reason: 'tooBlurred' };
   }
 
-  const squares = cells.map(({ value }, index) =>
-    value === '' ? board.predictions[index].premiumProbabilities : null,
-  );
+  const isScreenshot = detectScreenshot(board);
+  const cells = isScreenshot ? await markBlanks(pyramid, board.boardToImage, readings) : readings;
+  const squares = board.predictions.map((square, index) => (cells[index].value ? null : square));
   return {
     status: 'recognized',
     board: {
       grid: splitIntoRows(cells.map((cell) => cell.value)),
       corners: getRelativeCorners(board.boardToImage, image),
-      confidence,
+      confidence: getBoardConfidence(cells),
       cellConfidences: splitIntoRows(cells.map((cell) => cell.confidence)),
       rack: isScreenshot ? await readRack(pyramid, board.boardToImage, readLetter) : null,
-      layout: isScreenshot ? readLayout(squares) : null,
+      layout: isScreenshot ? readLayout(poolSquares(squares)) : null,
     },
   };
 }

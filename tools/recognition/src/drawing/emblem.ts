@@ -7,6 +7,7 @@ import {
   fillCircle,
   fillRectangle,
   fillStar,
+  strokeLine,
   strokeRectangle,
 } from './shapes';
 import { createRandomText, drawText, pickFont, type Font } from './text';
@@ -16,7 +17,7 @@ const SHAPE_WEIGHTS = {
   dot: 1,
   diamond: 1,
   cross: 1.5,
-  face: 4,
+  face: 7,
   medallion: 2,
   blocks: 1,
   logo: 1,
@@ -28,6 +29,7 @@ export interface Emblem {
   radius: number;
   tipCount: number;
   lineWidth: number;
+  isDetailed?: boolean;
   text: string;
   font: Font;
 }
@@ -37,19 +39,24 @@ export function createEmblem(random: Random): Emblem {
     shape: random.pickKey(SHAPE_WEIGHTS),
     radius: random.nextFloat(0.15, 0.44),
     tipCount: random.pickItem([4, 5, 5, 5, 5, 6, 8]),
-    lineWidth: random.nextFloat(0.1, 0.24),
+    lineWidth: random.nextFloat(0.1, 0.28),
+    isDetailed: random.nextBoolean(),
     text: createRandomText(random, random.nextInteger(4, 8)),
     font: pickFont(random),
   };
 }
 
-function drawFace(context: SKRSContext2D, { lineWidth }: Emblem, color: string): void {
+function drawFace(context: SKRSContext2D, { lineWidth, isDetailed }: Emblem, color: string): void {
   strokeRectangle(context, createSquare(1.9), color, lineWidth, 0.95);
-  fillCircle(context, { x: -0.35, y: -0.25 }, lineWidth, color);
-  fillCircle(context, { x: 0.35, y: -0.25 }, lineWidth, color);
   context.beginPath();
   context.arc(0, 0, 0.55, 0.5, Math.PI - 0.5);
   context.stroke();
+  for (const side of [-1, 1]) {
+    fillCircle(context, { x: 0.35 * side, y: -0.25 }, 0.8 * lineWidth, color);
+    if (isDetailed) {
+      strokeLine(context, { x: 0.6 * side, y: -0.5 }, { x: 0, y: 0.1 }, color, lineWidth / 2);
+    }
+  }
 }
 
 function drawBlocks(context: SKRSContext2D, color: string): void {

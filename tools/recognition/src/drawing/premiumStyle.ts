@@ -28,7 +28,8 @@ const VOCABULARIES = [
   '2FACHER 3FACHER BUCHSTABEN WORT WERT',
 ];
 
-export type LabelFormat = 'threeLines' | 'twoLines' | 'multiplier' | 'initials' | 'code' | 'none';
+export type LabelFormat =
+  'threeLines' | 'twoLines' | 'multiplier' | 'initials' | 'code' | 'factor' | 'pips' | 'none';
 
 export function mapPremiums<Value>(
   getValue: (symbol: string, index: number) => Value,
@@ -68,13 +69,15 @@ export function createPremiumLabels(random: Random, format: LabelFormat): ByPrem
       multiplier: orderParts(orderParts(factor, '×').join(''), subject),
       initials: [orderParts(factorName[0], subject[0]).join('') + suffix],
       code: [orderParts(factor, subject[0]).join(codeSeparator)],
+      factor: [orderParts(factor, '×').join('')],
+      pips: ['•'.repeat(Number(factor))],
       none: [],
     }[format];
   });
 }
 
 export function pickLabelHeight(random: Random, format: LabelFormat): number {
-  if (format === 'initials' || format === 'code') {
+  if (['initials', 'code', 'factor', 'pips'].includes(format)) {
     return random.nextFloat(0.22, 0.46);
   }
   return random.nextFloat(0.1, format === 'threeLines' ? 0.18 : 0.24);

@@ -61,6 +61,8 @@ export function createBoardStyle(random: Random): BoardStyle {
     multiplier: 2,
     initials: 1.3,
     code: 1.3,
+    factor: 0.8,
+    pips: 0.6,
     none: 4,
   });
   const commonLabelColor = random.nextBoolean(0.5) ? pickColor(random, '#202020 #404048') : null;

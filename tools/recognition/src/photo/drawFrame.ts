@@ -19,7 +19,7 @@ import {
   strokeRectangle,
 } from '../drawing/shapes';
 import { createRandomText, drawText, pickFont } from '../drawing/text';
-import { drawGrain, drawSpeckles } from '../drawing/textures';
+import { drawGrain, drawSpeckles, pickPoint } from '../drawing/textures';
 import type { Random } from '../random';
 
 const HALF_SIZE = BOARD_SIZE / 2;
@@ -143,9 +143,16 @@ export function drawFrame(context: SKRSContext2D, random: Random, color: Color):
   }
 }
 
-/** Draws fold lines, wood grain and dirt over the grid. */
+/** Draws reflections, fold lines, wood grain and dirt over the grid. */
 export function drawWear(context: SKRSContext2D, random: Random): void {
   const grid = createSquare(BOARD_SIZE, HALF_SIZE, HALF_SIZE);
+  if (random.nextBoolean(0.2)) {
+    const { x, y } = pickPoint(random, grid);
+    const reflection = context.createRadialGradient(x, y, 0, x, y, random.nextFloat(1.5, 7));
+    reflection.addColorStop(0, formatColor(WHITE, random.nextFloat(0.4, 1)));
+    reflection.addColorStop(1, formatColor(WHITE, 0));
+    fillRectangle(context, grid, reflection);
+  }
   for (const radians of [0, Math.PI / 2]) {
     if (random.nextBoolean(0.4)) {
       const color = formatColor(random.pickItem([BLACK, BLACK, WHITE]), random.nextFloat(0.2, 0.8));

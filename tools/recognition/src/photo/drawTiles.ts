@@ -5,8 +5,14 @@ import { getCorners, type Point } from '@word-finder/server/recognition/geometry
 
 import { BLACK, formatColor, jitterColor, mixColors, scaleColor, WHITE } from '../drawing/color';
 import { drawEmblem } from '../drawing/emblem';
-import { createSquare, drawAt, fillCircle, fillRectangle } from '../drawing/shapes';
-import { drawGrain } from '../drawing/textures';
+import {
+  createSquare,
+  drawAt,
+  fillCircle,
+  fillRectangle,
+  strokeRectangle,
+} from '../drawing/shapes';
+import { drawGrain, drawSpeckles } from '../drawing/textures';
 import { drawLetter, drawValue } from '../drawing/tileFace';
 import type { PlacedTile, Position } from '../position';
 import type { Random } from '../random';
@@ -156,11 +162,28 @@ function drawTop(
       maxMarkSize: 0.09,
     });
   }
-  if (style.hasDimples) {
-    for (const { x, y } of getCorners(0.76, 0.76)) {
-      fillCircle(context, { x: x - 0.38, y: y - 0.38 }, 0.05, formatColor(BLACK, 0.2));
+  if (style.dimpleSpacing !== null) {
+    const spacing = style.dimpleSpacing;
+    for (const { x, y } of getCorners(spacing, spacing)) {
+      const center = { x: x - spacing / 2, y: y - spacing / 2 };
+      fillCircle(context, center, 0.06, formatColor(BLACK, 0.6 * light.shadowAlpha));
+      fillCircle(
+        context,
+        { ...center, y: center.y + 0.025 },
+        0.045,
+        formatColor(scaleColor(tile.body, 1.08)),
+      );
     }
   }
+  if (style.hasBorder) {
+    strokeRectangle(context, createSquare(0.9), formatColor(tile.ink, 0.6), 0.025, cornerRadius);
+  }
+  drawSpeckles(context, random, createSquare(0.8), {
+    color: tile.ink,
+    maxAlpha: 0.5,
+    markCount: style.speckleCount,
+    maxMarkSize: 0.07,
+  });
   drawAt(context, { x: 0, y: 0, radians: (tile.quarterTurns * Math.PI) / 2 }, () =>
     drawPrint(context, tile, style),
   );

@@ -30,7 +30,10 @@ export interface TileStyle {
   bevelWidth: number;
   sideBrightness: number;
   isEngraved: boolean;
-  hasDimples: boolean;
+  /** The distance between the moulding marks in a tile's corners. */
+  dimpleSpacing: number | null;
+  hasBorder: boolean;
+  speckleCount: number;
   blankEmblem: Emblem | null;
   /** The standard deviation of a tile's offset from its cell's centre. */
   placementError: number;
@@ -81,7 +84,9 @@ export function createTileStyle(random: Random, squareColor: Color): TileStyle {
     bevelWidth: random.nextFloat(0.008, 0.045),
     sideBrightness: random.nextFloat(0.5, 0.95),
     isEngraved: random.nextBoolean(0.25),
-    hasDimples: random.nextBoolean(0.05),
+    dimpleSpacing: random.nextBoolean(0.1) ? random.nextFloat(0.55, 0.8) : null,
+    hasBorder: random.nextBoolean(0.04),
+    speckleCount: random.nextBoolean(0.15) ? random.nextInteger(1, 8) : 0,
     blankEmblem: random.nextBoolean(0.3) ? createEmblem(random) : null,
     placementError: random.nextLogUniform(0.012, 0.08),
     turnedTileRate: random.nextBoolean(0.1) ? 0.04 : 0,

@@ -171,7 +171,7 @@ function getCornerRadii(skin: Skin, cells: Position['cells'], index: number): nu
 /** Draws a play's score over a corner of the tile at the origin. */
 function drawScoreBadge(context: SKRSContext2D, random: Random, skin: Skin): void {
   const [width, height] = [random.nextFloat(0.4, 0.7), random.nextFloat(0.33, 0.45)];
-  const offset = random.nextFloat(0.33, 0.55);
+  const offset = random.nextFloat(0.27, 0.55);
   const [x, y] = [
     random.pickItem([offset, offset, -offset]),
     random.pickItem([offset, offset, -offset]),

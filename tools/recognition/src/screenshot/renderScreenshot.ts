@@ -7,7 +7,7 @@ import {
 } from '@word-finder/server/recognition/geometry';
 
 import { readPixels } from '../drawing/shapes';
-import type { Position } from '../position';
+import type { PlacedTile, Position } from '../position';
 import type { Random } from '../random';
 import type { RenderedImage } from '../renderedImage';
 import { drawBoardTiles, drawRack, drawSquares } from './drawGame';
@@ -30,6 +30,13 @@ export function createScreenshotSetup(random: Random, position: Position): Scree
     screenLayout,
     drawBackground: (context) => drawInterface(context, random, screenLayout, skin.pageColor),
   };
+}
+
+function getDisplayedValue(skin: Skin, tile: PlacedTile): number | null {
+  if (tile.isBlank) {
+    return skin.blankMark === 'noValue' ? null : 0;
+  }
+  return skin.face.valueCenter ? tile.value : null;
 }
 
 export async function renderScreenshot(
@@ -57,7 +64,11 @@ export async function renderScreenshot(
       createTranslation(-screen.x, -screen.y),
       createScaling(pixelsPerCell),
     ),
-    cells: CELL_CENTERS.map((center) => ({ ...center, quarterTurns: 0 })),
+    cells: position.cells.map((tile, index) => ({
+      ...CELL_CENTERS[index],
+      quarterTurns: 0,
+      displayedValue: tile ? getDisplayedValue(setup.skin, tile) : undefined,
+    })),
     rackSlots,
   };
 }

@@ -46,6 +46,6 @@ export function createScreenLayout(random: Random, rack: readonly PlacedTile[]):
       size: slotSize,
       tile,
     })),
-    pixelsPerCell: random.nextFloat(28, 52),
+    pixelsPerCell: isPhone ? random.nextFloat(30, 52) : random.nextFloat(20, 44),
   };
 }

@@ -151,6 +151,6 @@ export function createSkin(random: Random): Skin {
       ? random.pickKey(BLANK_MARK_WEIGHTS)
       : random.pickKey({ coloredLetter: 1, badge: 1 }),
     accentColor: pickColor(random, '#d82020 #e86030 #2878e0 #28a048'),
-    scoreBadgeCount: random.nextBoolean() ? random.nextInteger(1, 4) : 0,
+    scoreBadgeCount: random.nextBoolean() ? random.nextInteger(1, 6) : 0,
   };
 }

@@ -3,9 +3,13 @@ import {
   CELL_KINDS,
   LETTER_CLASSES,
   PREMIUM_CLASSES,
-  type CellKind,
+  VALUE_CLASSES,
 } from '@word-finder/server/recognition/cellClasses';
-import { cropCell, type CellRegion } from '@word-finder/server/recognition/cellCrop';
+import {
+  cropCell,
+  TILE_FACE_SIZE,
+  type CellRegion,
+} from '@word-finder/server/recognition/cellCrop';
 import { projectPoint } from '@word-finder/server/recognition/geometry';
 import {
   containsPoint,
@@ -20,7 +24,7 @@ import type { Scene } from '../scene';
 /** The class index of a label that does not apply. The training losses ignore it. */
 const NO_LABEL = -1;
 
-export interface CellSample {
+interface CellSample {
   image: RgbImage;
   labels: [
     kind: number,
@@ -31,22 +35,34 @@ export interface CellSample {
   ];
 }
 
-function getKind(tile: PlacedTile | null, blankKind: CellKind): CellKind {
-  if (!tile) {
-    return 'empty';
-  }
-  return tile.isBlank ? blankKind : 'letter';
+interface ValueSample {
+  image: RgbImage;
+  labels: [value: number];
 }
 
 function getTileLabels(
   tile: PlacedTile | null,
-  blankKind: CellKind,
+  blankShowsLetter: boolean,
 ): [kind: number, letter: number] {
-  const kind = getKind(tile, blankKind);
-  return [
-    CELL_KINDS.indexOf(kind),
-    tile && kind !== 'blank' ? LETTER_CLASSES.indexOf(tile.letter) : NO_LABEL,
-  ];
+  if (!tile) {
+    return [CELL_KINDS.indexOf('empty'), NO_LABEL];
+  }
+  return tile.isBlank && !blankShowsLetter
+    ? [CELL_KINDS.indexOf('blank'), NO_LABEL]
+    : [CELL_KINDS.indexOf('letter'), LETTER_CLASSES.indexOf(tile.letter)];
+}
+
+/** Moves and resizes `region` as an error of the locator would. */
+function jitterRegion(
+  random: Random,
+  { x, y, size }: CellRegion,
+  standardDeviation: number,
+): CellRegion {
+  return {
+    x: x + size * random.nextGaussian(standardDeviation),
+    y: y + size * random.nextGaussian(standardDeviation),
+    size: size * (1 + random.nextGaussian(0.04)),
+  };
 }
 
 /** Returns a labelled crop of each cell in row-major order, then of each visible rack slot. */
@@ -58,20 +74,16 @@ export function createCellSamples(
   const isScreenshot = scene.kind !== 'photo';
   const premiumSymbols = scene.position.layout.join('');
   const locatorError = random.nextLogUniform(0.015, 0.09);
-  const cropWithError = ({ x, y, size }: CellRegion): RgbImage =>
-    cropCell(pyramid, scene.boardToImage, {
-      x: x + size * random.nextGaussian(locatorError),
-      y: y + size * random.nextGaussian(locatorError),
-      size: size * (1 + random.nextGaussian(0.04)),
-    });
+  const cropRegion = (region: CellRegion): RgbImage =>
+    cropCell(pyramid, scene.boardToImage, jitterRegion(random, region, locatorError));
 
   const boardSamples = scene.cells.map((cell, index): CellSample => {
     const tile = scene.position.cells[index];
     const showsPremium = isScreenshot && !tile && index !== CENTER_CELL_INDEX;
     return {
-      image: cropWithError({ ...cell, size: 1 }),
+      image: cropRegion({ ...cell, size: 1 }),
       labels: [
-        ...getTileLabels(tile, isScreenshot ? 'assignedBlank' : 'blank'),
+        ...getTileLabels(tile, isScreenshot),
         showsPremium ? PREMIUM_CLASSES.indexOf(premiumSymbols[index]) : NO_LABEL,
         cell.quarterTurns,
         Number(isScreenshot),
@@ -81,8 +93,28 @@ export function createCellSamples(
   const rackSamples = scene.rackSlots
     .filter((slot) => containsPoint(pyramid[0], projectPoint(scene.boardToImage, slot)))
     .map((slot): CellSample => ({
-      image: cropWithError(slot),
-      labels: [...getTileLabels(slot.tile, 'blank'), NO_LABEL, 0, 1],
+      image: cropRegion(slot),
+      labels: [...getTileLabels(slot.tile, false), NO_LABEL, 0, 1],
     }));
   return [...boardSamples, ...rackSamples];
+}
+
+/** Returns a labelled crop of the face of each tile on a screenshot's board. */
+export function createValueSamples(
+  random: Random,
+  scene: Scene,
+  pyramid: ImagePyramid,
+): ValueSample[] {
+  return scene.cells.flatMap(({ x, y, displayedValue }): ValueSample[] => {
+    if (displayedValue === undefined) {
+      return [];
+    }
+    const region = jitterRegion(random, { x, y, size: TILE_FACE_SIZE }, 0.035);
+    return [
+      {
+        image: cropCell(pyramid, scene.boardToImage, region),
+        labels: [VALUE_CLASSES.indexOf(displayedValue)],
+      },
+    ];
+  });
 }
