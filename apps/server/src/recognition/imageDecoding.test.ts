@@ -12,10 +12,10 @@ test('applies the EXIF orientation', async () => {
   expect(await decodeImage(imageBytes)).toMatchObject({ width: 10, height: 20 });
 });
 
-test('limits the longer side to 2048 pixels', async () => {
-  const imageBytes = await createImage(4096, 64).jpeg().toBuffer();
+test('limits the longer side to 1600 pixels', async () => {
+  const imageBytes = await createImage(3200, 64).jpeg().toBuffer();
 
-  expect(await decodeImage(imageBytes)).toMatchObject({ width: 2048, height: 32 });
+  expect(await decodeImage(imageBytes)).toMatchObject({ width: 1600, height: 32 });
 });
 
 test('replaces transparency with white', async () => {

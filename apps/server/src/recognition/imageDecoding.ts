@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 import type { RgbImage } from './imageWarp';
 
-const MAX_SIDE_PIXELS = 2048;
+const MAX_SIDE_PIXELS = 1600;
 
 // No image is decoded twice, and the cache would keep photos in memory after their scans.
 sharp.cache(false);

@@ -19,7 +19,7 @@ import { findLattice, matchPeaks, type LatticeMatch } from './lattice';
 import { inspectView, type LocatorView } from './locatorView';
 
 /** The square roots of the pixel counts at which the image is searched. Small boards need more. */
-const SEARCH_SIZES_PIXELS = [448, 704, 1056];
+const SEARCH_SIZES_PIXELS = [448, 672, 896];
 const RECTIFIED_PIXELS_PER_CELL = 20;
 const RECTIFIED_BORDER_CELLS = 2.5;
 const REFINEMENT_COUNT = 2;

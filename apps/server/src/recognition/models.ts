@@ -45,8 +45,9 @@ async function runModel(name: ModelName, inputs: ModelInputs): Promise<Record<st
   const { InferenceSession, Tensor } = await import('onnxruntime-node');
   sessions[name] ??= InferenceSession.create(path.join(MODEL_DIRECTORY, `${name}.onnx`), {
     intraOpNumThreads: 1,
-    // An arena would keep the memory of the largest image for the life of the process.
+    // Both reserve more memory than a run needs, and the arena never releases it.
     enableCpuMemArena: false,
+    enableMemPattern: false,
   });
   const tensors = Object.entries(inputs).map(([key, { data, shape }]) => [
     key,

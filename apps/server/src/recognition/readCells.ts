@@ -7,7 +7,7 @@ import { runContextModel } from './models';
 import { applySigmoid } from './probability';
 
 /** Divides the log-odds of a reading: models trained on renders are overconfident on photos. */
-const CONFIDENCE_TEMPERATURE = 1.8;
+const CONFIDENCE_TEMPERATURE = 2.8;
 
 function readCell(kindLogits: readonly number[], letterReading: Reading): Reading {
   const { empty, letter, blank } = getKindProbabilities(kindLogits);

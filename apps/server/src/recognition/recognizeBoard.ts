@@ -23,7 +23,7 @@ import { readRack } from './readRack';
 import { detectScreenshot } from './screenshotDetection';
 import type { RecognitionResult, RecognizedBoard } from './recognitionResult';
 
-const MIN_BOARD_CONFIDENCE = 0.85;
+const MIN_BOARD_CONFIDENCE = 0.78;
 const MAX_UNCERTAIN_CELL_COUNT = 12;
 
 function isUncertain({ confidence }: Reading): boolean {

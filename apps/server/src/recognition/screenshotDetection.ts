@@ -5,9 +5,6 @@ import { getCorners, getDistance, projectPoint, type Homography } from './geomet
 import { getMean } from './probability';
 
 const MAX_ALIGNED_EDGE_SLOPE = 0.015;
-const MIN_ALIGNED_PROBABILITY = 0.5;
-/** A grid in perspective is rarely a photo of a screen, so it takes more evidence. */
-const MIN_UNALIGNED_PROBABILITY = 0.9;
 
 function isAxisAligned(boardToImage: Homography): boolean {
   const corners = getCorners(BOARD_SIZE, BOARD_SIZE).map((corner) =>
@@ -20,11 +17,8 @@ function isAxisAligned(boardToImage: Homography): boolean {
   });
 }
 
-/** Returns whether `board` was drawn by a game app. */
+/** Returns whether `board` has the look of a game app and no perspective. */
 export function detectScreenshot({ boardToImage, predictions }: ClassifiedBoard): boolean {
   const probability = getMean(predictions.map((cell) => cell.screenshotProbability));
-  return (
-    probability >
-    (isAxisAligned(boardToImage) ? MIN_ALIGNED_PROBABILITY : MIN_UNALIGNED_PROBABILITY)
-  );
+  return probability > 0.5 && isAxisAligned(boardToImage);
 }
