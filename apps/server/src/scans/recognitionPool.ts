@@ -43,6 +43,8 @@ export function createRecognitionPool(
     filename: workerPath,
     minThreads: workerCount,
     maxThreads: workerCount,
+    // A small young generation is collected often, which frees the image buffers sooner.
+    resourceLimits: { maxYoungGenerationSizeMb: 24 },
   });
   const maxQueueLength = workerCount * QUEUE_LENGTH_PER_WORKER;
 
