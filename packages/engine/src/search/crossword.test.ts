@@ -33,3 +33,16 @@ test.each([
 ])('the German pattern %s gives %j', (pattern, expected) => {
   expect(listWords(['SCHON', 'SCHÖN'], { pattern }, { language: 'de' })).toEqual(expected);
 });
+
+test('a pattern with four As needs at least four As', () => {
+  const entries = ['ABRACADABRA', 'BANANA', 'MAHARAJA'];
+
+  expect(listWords(entries, { pattern: '*A*A*A*A*' })).toEqual(['ABRACADABRA', 'MAHARAJA']);
+});
+
+test.each([
+  ['*E*E*E*E*', 'ÜBERLEBEN'],
+  ['*A*A*A*A*', 'ANANASSÄFTE'],
+])('an umlaut supplies one of the repeated letters of %s', (pattern, word) => {
+  expect(listWords([word], { pattern }, { language: 'de' })).toEqual([word]);
+});

@@ -12,6 +12,7 @@ import {
 } from './constraint';
 import { combineCriteria } from './criteria';
 import { findMatches, type SearchOptions } from './findMatches';
+import { requireImpliedCount } from './impliedCount';
 import { getLengthsUpTo, getMaxLength } from './lengthMask';
 import { requirePattern, tokenizePattern } from './patternConstraint';
 import { getSearchIndex } from './searchIndex';
@@ -26,6 +27,7 @@ export interface CrosswordQuery {
 
 const GERMAN_LETTERS = LANGUAGES.de.letters;
 const UMLAUT_BASE_LETTERS: Record<string, string | undefined> = { Ä: 'A', Ö: 'O', Ü: 'U' };
+const UMLAUTS_BY_TRANSCRIPTION_LETTER = { A: 'Ä', O: 'Ö', U: 'Ü', E: 'ÄÖÜ' };
 const UMLAUTS_MASK = getLetterMask('ÄÖÜ', 'de');
 const TRANSCRIPTION_LETTERS_MASK = getLetterMask('AOUE', 'de');
 
@@ -43,8 +45,11 @@ export function findCrosswordWords(
   const squares = [pattern || '*', length === undefined ? '*' : '?'.repeat(length)]
     .map((text) => requirePattern(tokenizePattern(text, language)))
     .reduce(intersectConstraints);
-  const constraint =
-    language === 'de' ? uniteConstraints(squares, transcribeUmlauts(squares)) : squares;
+  const isGerman = language === 'de';
+  const constraint = intersectConstraints(
+    isGerman ? uniteConstraints(squares, transcribeUmlauts(squares)) : squares,
+    requireImpliedCount(pattern, language, isGerman ? UMLAUTS_BY_TRANSCRIPTION_LETTER : {}),
+  );
   const matches = findMatches(
     lexicon,
     getSearchIndex(lexicon, ruleSet),

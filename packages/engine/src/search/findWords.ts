@@ -1,10 +1,12 @@
 import { createLexicon } from '../lexicon/buildLexicon';
 import type { Lexicon } from '../lexicon/lexicon';
+import type { LanguageCode } from '../rules/languages';
 import { RACK_SIZE, type RuleSet } from '../rules/ruleSets';
 import { findBoardMask, getBoardCriteria } from './boardTiles';
-import { combineCriteria, compileFilters } from './criteria';
+import { combineCriteria, compileFilters, type Criteria } from './criteria';
 import { narrowToFinalDoubleLetter } from './finalDoubleLetter';
 import { findMatches, type SearchOptions } from './findMatches';
+import { requireImpliedCount } from './impliedCount';
 import { getLengthsUpTo } from './lengthMask';
 import { listPalindromes } from './palindromes';
 import { getSearchIndex, type SearchIndex } from './searchIndex';
@@ -27,6 +29,7 @@ export function findWords(
     criteria: combineCriteria([
       compileFilters(filters, language),
       getBoardCriteria(query, language),
+      getImpliedCriteria(query, language),
       { lengths: getLengthsUpTo(getMaxWordLength(query, language)) },
     ]),
     order,
@@ -37,6 +40,17 @@ export function findWords(
     findMatches(searchedLexicon, index, request, options),
     boardTiles.length > 0 ? (word) => findBoardMask(word, query, language) : undefined,
   );
+}
+
+/** A rack bounds the occurrences of each letter itself, so it gains nothing from a count. */
+function getImpliedCriteria(
+  { rack = [], filters = [] }: WordQuery,
+  language: LanguageCode,
+): Partial<Criteria> {
+  const patternFilter = filters.find((filter) => filter.type === 'pattern');
+  return patternFilter && rack.length === 0
+    ? { constraint: requireImpliedCount(patternFilter.pattern, language) }
+    : {};
 }
 
 function hasShapeFilter(
