@@ -36,3 +36,11 @@ test('typing follows a tap on the tiles', async ({ app, page }) => {
 
   await expect(app.getControl(/^QUIZ, .*22 points/)).toBeVisible();
 });
+
+for (const delay of [10, 30, 60, 100]) {
+  test(`results follow keys that are typed ${delay} ms apart`, async ({ app }) => {
+    await app.getControl('Your rack', 'textbox').pressSequentially('AEIORSTLNCDPM##', { delay });
+
+    await expect(app.getText('Top 2,000 words')).toBeVisible();
+  });
+}

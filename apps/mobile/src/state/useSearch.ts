@@ -1,6 +1,7 @@
 import type { Lexicon } from '@word-finder/engine/lexicon';
 import type { RuleSet } from '@word-finder/engine/rules';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import { useDictionary, useRuleSet } from './dictionaries';
 import { useLexicon } from './lexicon';
@@ -30,7 +31,9 @@ export function useSearch<Input, Result>(
   const ruleSet = useRuleSet(dictionary.language);
   const { showsOffensiveWords } = useSettings();
   const { data: lexicon, isError, refetch } = useLexicon(dictionary);
-  const deferredInput = useDeferredValue(input);
+  // Not `useDeferredValue`: FlashList changes its layout while rendering, and throws after React
+  // discards a render with new data.
+  const [deferredInput] = useDebounce(input, 0);
 
   return useMemo(() => {
     if (isError) {
