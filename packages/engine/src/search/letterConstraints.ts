@@ -76,6 +76,7 @@ export function requireFinalDoubleLetter(previousSymbol = NO_SYMBOL, isDouble = 
     isAccepting: isDouble,
     significantLetters: ALL_SYMBOLS_MASK,
     derive: (symbol) => requireFinalDoubleLetter(symbol, symbol === previousSymbol),
+    lengths: getLengthsFrom(isDouble ? 0 : 1),
   });
 }
 
