@@ -1,14 +1,8 @@
 import { NO_NODE, WORD_END_BIT, type Lexicon } from '../../lexicon/lexicon';
 import { SYMBOL_BIT_COUNT, SYMBOL_MASK } from '../../lexicon/symbols';
 import type { Position } from '../position';
-import { isPlayableWord } from './dawg';
+import { BIT_COUNTS, HALF_MASK_BIT_COUNT, isPlayableWord, LOWER_HALF_MASK } from './dawg';
 import type { Intersection, LineSquare } from './lines';
-
-/** Maps a 10-bit integer to the number of its set bits. Three lookups cover a mask of symbols. */
-const BIT_COUNTS = new Uint8Array(1 << 10);
-for (let bits = 1; bits < BIT_COUNTS.length; bits++) {
-  BIT_COUNTS[bits] = BIT_COUNTS[bits >> 1] + (bits & 1);
-}
 
 /** Follows the run of tiles that starts at `firstSquare` from `startNode`. Can return `NO_NODE`. */
 function followRun(lexicon: Lexicon, startNode: number, firstSquare: LineSquare): number {
@@ -21,9 +15,7 @@ function followRun(lexicon: Lexicon, startNode: number, firstSquare: LineSquare)
     // Edges ascend by symbol, so the offset of an edge is the number of lower symbols.
     const lowerSymbols = childMask & (square.boardSymbols - 1);
     const edgeOffset =
-      BIT_COUNTS[lowerSymbols & 0x3ff] +
-      BIT_COUNTS[(lowerSymbols >> 10) & 0x3ff] +
-      BIT_COUNTS[lowerSymbols >> 20];
+      BIT_COUNTS[lowerSymbols & LOWER_HALF_MASK] + BIT_COUNTS[lowerSymbols >> HALF_MASK_BIT_COUNT];
     node = lexicon.edges[lexicon.firstEdges[node] + edgeOffset] >> SYMBOL_BIT_COUNT;
   }
   return node;

@@ -2,6 +2,7 @@ import { SYMBOL_BIT_COUNT, SYMBOL_MASK } from '../../lexicon/symbols';
 import type { Start } from './anchors';
 import { collectPlay } from './collectPlay';
 import type { TraversalContext } from './context';
+import { BIT_COUNTS, HALF_MASK_BIT_COUNT, LOWER_HALF_MASK } from './dawg';
 import type { LineSquare } from './lines';
 import { getStartBounds } from './scoreBounds';
 
@@ -44,31 +45,38 @@ export function createStartVisitor(context: TraversalContext): StartVisitor {
     subset: number,
     length: number,
   ): void {
-    const { next } = square;
-    const usableSubset = square.isEmpty ? subset : 0;
+    const { next, isEmpty } = square;
     const lengths = wordLengths >> length;
+    const childMask = childMasks[node];
+    const firstEdge = firstEdges[node];
 
-    // `1 << edge` is the bit of the edge's symbol, because a shift uses only the low five bits.
     // The steps are inline because Hermes inlines no function call.
-    for (let edgeIndex = firstEdges[node]; symbols !== 0; edgeIndex++) {
-      let edge = edges[edgeIndex];
-      while ((symbols & (1 << edge)) === 0) {
-        edge = edges[++edgeIndex];
-      }
-      symbols -= 1 << edge;
+    while (symbols !== 0) {
+      const symbolBit = symbols & -symbols;
+      symbols -= symbolBit;
 
+      // Edges ascend by symbol, so the offset of an edge is the number of lower symbols.
+      const lowerSymbols = childMask & (symbolBit - 1);
+      const edgeOffset =
+        lowerSymbols &&
+        BIT_COUNTS[lowerSymbols & LOWER_HALF_MASK] +
+          BIT_COUNTS[lowerSymbols >> HALF_MASK_BIT_COUNT];
+      const edge = edges[firstEdge + edgeOffset];
       const child = edge >> SYMBOL_BIT_COUNT;
       const childLengths = suffixLengths[child] & lengths;
       if (childLengths === 0) {
         continue;
       }
 
-      // Take one rack tile of the letter, or else one blank. A board tile takes neither.
-      const symbol = edge & SYMBOL_MASK;
-      const tiles = usableSubset & subsetsBySymbol[symbol] || usableSubset & blankSubset;
-      const leave = subset - (tiles & -tiles);
+      let leave = subset;
+      if (isEmpty) {
+        // Take one rack tile of the letter, or else one blank.
+        const symbol = edge & SYMBOL_MASK;
+        const tiles = subset & subsetsBySymbol[symbol] || subset & blankSubset;
+        leave -= tiles & -tiles;
+        square.placedSymbol = symbol;
+      }
       const pendingLetters = requiredLetters && requiredLetters & letters[leave];
-      square.placedSymbol = symbol;
       if (childLengths & 1 && pendingLetters === 0) {
         finishWord(next, child, leave);
       }
@@ -83,14 +91,17 @@ export function createStartVisitor(context: TraversalContext): StartVisitor {
   }
 
   return (starts, symbols, node, subset, length) => {
+    const nodeLengths = suffixLengths[node] << length;
+    const absentSymbols = ~suffixLetters[node];
+    const unplayableLetters = letters[subset] & absentSymbols;
     for (let start = starts; start !== null; start = start.next) {
-      const anchorSymbols = symbols & start.anchor.allowedSymbols;
+      const anchorSymbols = symbols & start.anchorSymbols;
       if (anchorSymbols !== 0) {
         const bounds = (start.bounds ??= getStartBounds(start, rackBounds, collector.threshold));
-        const pendingLetters = bounds.requiredLetters && bounds.requiredLetters & letters[subset];
         if (
-          (bounds.wordLengths >> length) & suffixLengths[node] &&
-          !(pendingLetters && pendingLetters & ~suffixLetters[node])
+          bounds.wordLengths & nodeLengths &&
+          !(bounds.requiredLetters & unplayableLetters) &&
+          !(bounds.boardSymbols & absentSymbols)
         ) {
           currentStart = start;
           ({ wordLengths, requiredLetters } = bounds);

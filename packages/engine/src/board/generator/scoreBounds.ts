@@ -80,8 +80,15 @@ export function getStartBounds(
   const prefixLength = start.anchor.row - square.row + (start.anchor.col - square.col);
   const minWordLength = prefixLength > 0 ? prefixLength + 1 : MIN_WORD_LENGTH;
   const isDown = square.direction === 'down';
-  const bounds = { threshold, wordLengths: 0, requiredLetters: allLetters };
+  const bounds = {
+    threshold,
+    wordLengths: 0,
+    requiredLetters: allLetters,
+    boardSymbols: 0,
+    maxPartialValue: -Infinity,
+  };
   let wordLength = 0;
+  let boardSymbols = 0;
   let boardValue = 0;
   let wordMultiplier = 1;
   let letterPremiums = 0;
@@ -91,6 +98,7 @@ export function getStartBounds(
 
   for (let tileCount = 0; tileCount <= rackSize; tileCount++) {
     for (; square.boardSymbols !== 0; square = square.next) {
+      boardSymbols |= square.boardSymbols;
       boardValue += square.boardValue;
       wordLength++;
     }
@@ -99,9 +107,24 @@ export function getStartBounds(
     const isDuplicate = isDown && tileCount === 1 && crossWordCount === 1;
     const isLegal = tileCount > 0 && wordLength >= minWordLength && square.isEmpty && !isDuplicate;
     if (isLegal) {
-      const deficit = threshold - boardValue * wordMultiplier - crossScore - bonuses[tileCount];
+      const boardScore = boardValue * wordMultiplier + crossScore;
+      const bonus = bonuses[tileCount];
       const premiums = letterPremiums * wordMultiplier + crossWeight - crossWordCount;
-      if (getMaxPoints(valueSums, tileCount, wordMultiplier, crossWordCount, premiums) > deficit) {
+      const maxPoints = getMaxPoints(
+        valueSums,
+        tileCount,
+        wordMultiplier,
+        crossWordCount,
+        premiums,
+      );
+      const maxValue = boardScore + maxPoints + bonus;
+      if (tileCount < rackSize && maxValue > bounds.maxPartialValue) {
+        bounds.maxPartialValue = maxValue;
+      }
+      if (maxValue > threshold) {
+        if (bounds.wordLengths === 0) {
+          bounds.boardSymbols = boardSymbols;
+        }
         bounds.wordLengths |= 1 << wordLength;
         if (tileCount < rackSize && bounds.requiredLetters !== 0) {
           const maxPointsWithoutTopTile = getMaxPoints(
@@ -111,7 +134,8 @@ export function getStartBounds(
             crossWordCount,
             premiums,
           );
-          bounds.requiredLetters = maxPointsWithoutTopTile > deficit ? 0 : topLetter;
+          bounds.requiredLetters =
+            boardScore + maxPointsWithoutTopTile + bonus > threshold ? 0 : topLetter;
         }
       }
     }

@@ -7,6 +7,7 @@ import { SYMBOL_BIT_COUNT, SYMBOL_MASK } from '../../lexicon/symbols';
 import type { Position } from '../position';
 import { createTraversalContext, type PlayCollector } from './context';
 import { createStartVisitor } from './extension';
+import { prunePartialStarts } from './partialStarts';
 
 /**
  * Passes the legal plays to `collector`, each once and with its best blank assignment. Their order
@@ -18,25 +19,49 @@ export function generatePlays(position: Position, collector: PlayCollector): voi
   }
   const context = createTraversalContext(position, collector);
   const { levels } = context;
-  const { playableSymbols, subsetsBySymbol, blankSubset, fullSubset } = context.rackIndex;
-  const { tileRoot, firstEdges, edges, childMasks } = position.lexicon;
+  const { playableSymbols, letters, subsetsBySymbol, blankSubset, fullSubset } = context.rackIndex;
+  const { tileRoot, firstEdges, edges, childMasks, suffixLengths, suffixLetters } =
+    position.lexicon;
   const visitStarts = createStartVisitor(context);
+  const rackLengthBit = 1 << position.rack.length;
+  let prunedThreshold = -Infinity;
+
+  /** Without a blank, there are too few prefixes for the pruning to save time. */
+  function updatePartialStarts(): void {
+    if (blankSubset !== 0 && collector.threshold > prunedThreshold) {
+      prunedThreshold = collector.threshold;
+      prunePartialStarts(context);
+    }
+  }
 
   /** Visits the prefix of `length` tiles that leads to `node` and leaves the rack subset `subset`. */
   function visitPrefix(node: number, subset: number, length: number): void {
     const level = levels[length];
     const childSymbols = childMasks[node];
     let symbols = childSymbols & playableSymbols[subset];
+    let { starts } = level;
+    if (symbols === 0 && (childSymbols & starts.boardSymbols) === 0) {
+      return;
+    }
+
+    // Every play with this prefix is partial if its words are too short, or lack a rack letter.
+    const wordLengths = suffixLengths[node] << length;
+    if (wordLengths < rackLengthBit || letters[subset] & ~suffixLetters[node]) {
+      if ((wordLengths & level.partialWordLengths) === 0) {
+        return;
+      }
+      starts = level.partialStarts;
+    }
 
     // Plays with a cross-word tend to score more, so they come first to raise the threshold.
-    if (symbols !== 0) {
-      visitStarts(level.hookStarts, symbols, node, subset, length);
+    if (symbols & starts.hookSymbols) {
+      visitStarts(starts.hookStarts, symbols, node, subset, length);
     }
-    if (childSymbols & level.boardSymbols) {
-      visitStarts(level.tileStarts, childSymbols, node, subset, length);
+    if (childSymbols & starts.boardSymbols) {
+      visitStarts(starts.tileStarts, childSymbols, node, subset, length);
     }
 
-    // This loop has the same form as that of `extendWord`, where a comment explains it.
+    // `1 << edge` is the bit of the edge's symbol, because a shift uses only the low five bits.
     for (let edgeIndex = firstEdges[node]; symbols !== 0; edgeIndex++) {
       let edge = edges[edgeIndex];
       while ((symbols & (1 << edge)) === 0) {
@@ -44,6 +69,9 @@ export function generatePlays(position: Position, collector: PlayCollector): voi
       }
       symbols -= 1 << edge;
 
+      if (length === 0) {
+        updatePartialStarts();
+      }
       const symbol = edge & SYMBOL_MASK;
       const tiles = subset & subsetsBySymbol[symbol] || subset & blankSubset;
       level.placedSymbol = symbol;
